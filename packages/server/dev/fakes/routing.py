@@ -1,0 +1,2 @@
+class FakeRoutingService:
+    """Returns a straight-line route with steps."""

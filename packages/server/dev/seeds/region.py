@@ -1,0 +1,2 @@
+def import_demo_region_if_missing() -> None:
+    pass

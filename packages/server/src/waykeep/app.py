@@ -1,0 +1,68 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_cors import CORS
+from flask_mail import Mail
+from flask_migrate import Migrate
+from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from waykeep.core.config import Settings
+from waykeep.core.database import db
+from waykeep.core.errors import register_error_handlers
+from waykeep.core.openapi import configure_openapi
+from waykeep.core.rate_limits import configure_rate_limits
+from waykeep.core.realtime import create_socket_server
+from waykeep.core.task_queue import configure_task_queue
+from waykeep.dependencies import Dependencies
+from waykeep.features.accounts.authentication import authenticate_socket
+from waykeep.features.registry import BLUEPRINTS, COMMAND_GROUPS, PERIODIC_TASKS
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+# A route that accepts a file raises its own `request.max_content_length`.
+MAX_REQUEST_BYTES = 256 * 1024
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
+    app = APIFlask("waykeep", title="Waykeep API", version="1", docs_path=None)
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
+    )
+    app.extensions.update(settings=settings, dependencies=dependencies, clock=dependencies.clock)
+    settings.data_directory.mkdir(parents=True, exist_ok=True)
+
+    configure_database(app, settings)
+    configure_openapi(app)
+    configure_rate_limits(app, settings)
+    configure_task_queue(app, settings, PERIODIC_TASKS)
+    register_error_handlers(app)
+    Mail(app)
+    CORS(app, origins=settings.cors_origins, max_age=3600)
+    create_socket_server(app, settings).on_event("connect", authenticate_socket)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    for command_group in COMMAND_GROUPS:
+        app.cli.add_command(command_group)
+    return app
+
+
+def configure_database(app: APIFlask, settings: Settings) -> None:
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=make_url(str(settings.database_url)).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            # Keeps users' data out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+    )
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -1,0 +1,64 @@
+"""The SQLAlchemy extension, the declarative base and shared column types."""
+
+import enum
+from collections.abc import Callable
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
+
+from waykeep.core.clock import get_current_time
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text(),
+        datetime: DateTime(timezone=True),
+        enum.Enum: Enum(enum.Enum, native_enum=False, length=32, values_callable=list_enum_values),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+COMMIT_CALLBACKS_KEY = "commit_callbacks"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits, and never if it rolls back.
+
+    The callback must not use the session.
+    """
+    db.session.connection()  # Begins the transaction, so that a rollback discards the callback.
+    db.session.info.setdefault(COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def run_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for callback in session.info.pop(COMMIT_CALLBACKS_KEY, []):
+            callback()
+
+
+@event.listens_for(Session, "after_transaction_end")
+def discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(COMMIT_CALLBACKS_KEY, None)

@@ -1,0 +1,14 @@
+"""Account deletion. Foreign keys cascade to the user's rows or anonymise them."""
+
+from sqlalchemy import delete
+
+from waykeep.core.database import db
+from waykeep.features.accounts.models import AuthSession, SignInCode, User
+from waykeep.features.accounts.service import revoke_sessions
+
+
+def delete_account(user: User) -> None:
+    revoke_sessions(AuthSession.user_id == user.id)
+    db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    db.session.execute(delete(User).where(User.id == user.id))
+    db.session.commit()

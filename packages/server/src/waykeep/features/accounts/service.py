@@ -1,0 +1,83 @@
+"""Users and their sign-ins."""
+
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from waykeep.core.config import get_settings
+from waykeep.core.database import db
+from waykeep.core.errors import NotFoundError
+from waykeep.features.accounts.events import disconnect_sockets
+from waykeep.features.accounts.models import AuthSession, User
+from waykeep.features.accounts.schemas import SignInResponse, UserResponse, UserUpdateRequest
+from waykeep.features.accounts.sign_in_codes import consume_sign_in_code
+from waykeep.features.regions.phone_numbers import normalize_phone_number
+
+TOKEN_ALGORITHM = "HS256"
+
+
+def sign_in(email: str, code: str) -> SignInResponse:
+    """Exchange a code for a token. The first sign-in creates the account."""
+    consume_sign_in_code(email, code)
+    db.session.execute(insert(User).values(email=email).on_conflict_do_nothing())
+    user = get_user_by_email(email)
+    return SignInResponse(token=create_session_token(user), user=UserResponse.model_validate(user))
+
+
+def create_session_token(user: User) -> str:
+    auth_session = AuthSession(user_id=user.id)
+    db.session.add(auth_session)
+    db.session.commit()
+    return jwt.encode({"sid": str(auth_session.id)}, get_token_key(), TOKEN_ALGORITHM)
+
+
+def get_token_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def find_auth_session(token: str) -> AuthSession | None:
+    try:
+        claims = jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    return db.session.get(AuthSession, UUID(claims["sid"]))
+
+
+def sign_out(auth_session: AuthSession) -> None:
+    revoke_sessions(AuthSession.id == auth_session.id)
+    db.session.commit()
+
+
+def sign_out_other_sessions(auth_session: AuthSession) -> None:
+    revoke_sessions(AuthSession.user_id == auth_session.user_id, AuthSession.id != auth_session.id)
+    db.session.commit()
+
+
+def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Delete the matching sign-ins, and disconnect their sockets after the commit."""
+    statement = delete(AuthSession).where(*conditions).returning(AuthSession.id)
+    for session_id in db.session.scalars(statement).all():
+        disconnect_sockets(session_id)
+
+
+def get_user_by_email(email: str) -> User:
+    user = db.session.scalar(select(User).where(User.email == email))
+    if user is None:
+        raise NotFoundError(f"no account has email={email}")
+    return user
+
+
+def update_user(user: User, changes: UserUpdateRequest) -> User:
+    if "phone" in changes.model_fields_set:
+        user.phone = normalize_phone_number(changes.phone)
+    user.display_name = changes.display_name or user.display_name
+    user.time_zone = changes.time_zone or user.time_zone
+    db.session.commit()
+    return user
+
+
+def grant_moderator_role(email: str) -> None:
+    get_user_by_email(email).is_moderator = True
+    db.session.commit()

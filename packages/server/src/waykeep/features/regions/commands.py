@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+command_group = AppGroup("regions")

@@ -1,0 +1,6 @@
+"""The routing interface."""
+
+from typing import Protocol
+
+
+class RoutingService(Protocol): ...
