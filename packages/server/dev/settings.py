@@ -3,9 +3,10 @@
 import os
 from pathlib import Path
 
+from phonenumbers import COUNTRY_CODE_TO_REGION_CODE
 from pydantic import HttpUrl, PostgresDsn, RedisDsn, SecretStr
 
-from waykeep.core.config import MailSecurity, Settings
+from waykeep.core.config import CallingCodeList, MailSecurity, OriginList, Settings
 
 HOST = os.environ.get("DEV_HOST", "127.0.0.1")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
@@ -29,6 +30,7 @@ class DevSettings(Settings):
     mail_port: int = SMTP_PORT
     mail_security: MailSecurity = "none"
     mail_sender: str = "alerts@waykeep.example"
-    cors_origins: list[str] = API_ORIGINS + PREVIEW_ORIGINS
+    sms_country_codes: CallingCodeList = list(COUNTRY_CODE_TO_REGION_CODE)  # noqa: RUF012
+    cors_origins: OriginList = API_ORIGINS + PREVIEW_ORIGINS
     # Every development client shares one address.
     address_rate_limit_factor: int = 1000
