@@ -1,0 +1,92 @@
+"""Bounding boxes and paths, and the SQL conditions that select the rows in them."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Protocol
+
+from sqlalchemy import ARRAY, ColumnElement, Subquery, Text, cast, func, or_, select
+
+from waykeep.core.geometry import WGS84_SRID
+from waykeep.features.hazards.models import LocationColumns
+
+METERS_PER_DEGREE = 111_195
+# A short section has a small bounding box, which makes the spatial index selective.
+SEGMENTS_PER_SECTION = 16
+
+
+class Position(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lng(self) -> float: ...
+
+
+def wrap_longitude(lng: float) -> float:
+    return lng if -180 <= lng <= 180 else (lng + 180) % 360 - 180
+
+
+def estimate_distance_meters(start: Position, end: Position) -> float:
+    """Use the equirectangular approximation, which holds over tens of kilometers."""
+    lng_scale = math.cos(math.radians((start.lat + end.lat) / 2))
+    lng_difference = wrap_longitude(end.lng - start.lng)
+    return METERS_PER_DEGREE * math.hypot(end.lat - start.lat, lng_difference * lng_scale)
+
+
+@dataclass(frozen=True)
+class BoundingBox:
+    """Crosses the antimeridian if `west > east`, or if a longitude exceeds ±180."""
+
+    west: float
+    south: float
+    east: float
+    north: float
+
+    @property
+    def width_degrees(self) -> float:
+        difference = self.east - self.west
+        return min(difference, 360) if difference >= 0 else difference % 360
+
+    def list_longitude_ranges(self) -> list[tuple[float, float]]:
+        if self.width_degrees == 360:
+            return [(-180, 180)]
+        west, east = wrap_longitude(self.west), wrap_longitude(self.east)
+        return [(west, east)] if west <= east else [(west, 180), (-180, east)]
+
+    def expand(self, margin_meters: float) -> "BoundingBox":
+        lat_margin = margin_meters / METERS_PER_DEGREE
+        south, north = max(self.south - lat_margin, -90), min(self.north + lat_margin, 90)
+        lng_margin = min(lat_margin / math.cos(math.radians(max(-south, north))), 180)
+        east = self.west + self.width_degrees
+        return BoundingBox(self.west - lng_margin, south, east + lng_margin, north)
+
+    def contains(self, position: Position) -> bool:
+        return self.south <= position.lat <= self.north and any(
+            west <= position.lng <= east for west, east in self.list_longitude_ranges()
+        )
+
+    def build_condition(self, model: type[LocationColumns]) -> ColumnElement[bool]:
+        envelopes = [
+            func.ST_MakeEnvelope(west, self.south, east, self.north, WGS84_SRID)
+            for west, east in self.list_longitude_ranges()
+        ]
+        return or_(*(model.geometry.bool_op("&&")(envelope) for envelope in envelopes))
+
+
+def build_path_sections(path: Sequence[Position]) -> Subquery:
+    """Return a subquery whose `line` column holds the sections of a path of 2 or more points."""
+    points = [f"{position.lng} {position.lat}" for position in path]
+    lines = [
+        f"LINESTRING({','.join(points[index : index + SEGMENTS_PER_SECTION + 1])})"
+        for index in range(0, len(points) - 1, SEGMENTS_PER_SECTION)
+    ]
+    line = func.ST_GeogFromText(func.unnest(cast(lines, ARRAY(Text))))
+    return select(line.label("line")).subquery()
+
+
+def build_distance_condition(
+    geography: Any, other_geography: Any, distance_meters: float | ColumnElement[float]
+) -> ColumnElement[bool]:
+    use_spheroid = False
+    return func.ST_DWithin(geography, other_geography, distance_meters, use_spheroid)

@@ -1,0 +1,102 @@
+"""Active hazards by bounding box, around a point and along a path."""
+
+import math
+from collections.abc import Sequence
+
+from sqlalchemy import Select, func, literal, select
+
+from waykeep.core.database import db
+from waykeep.core.geometry import build_point
+from waykeep.features.hazards import hotspots
+from waykeep.features.hazards.areas import (
+    BoundingBox,
+    Position,
+    build_distance_condition,
+    build_path_sections,
+    estimate_distance_meters,
+)
+from waykeep.features.hazards.models import Hazard, HazardStatus, build_active_condition
+from waykeep.features.hazards.schemas import (
+    HazardClusterResponse,
+    HazardPage,
+    HazardResponse,
+    NearbyHazardsResponse,
+    RouteHazardsResponse,
+)
+
+MAX_BOX_HAZARD_COUNT = 500
+MAX_NEARBY_HAZARD_COUNT = 2000
+MAX_ROUTE_HAZARD_COUNT = 5000
+MAX_CLUSTER_CELLS_PER_SIDE = 16
+MIN_CLUSTER_CELL_DEGREES = 1e-6
+ROUTE_CORRIDOR_METERS = 20
+
+
+def select_active_hazards() -> Select[*tuple[object, ...]]:
+    """Select the fields of HazardResponse, which is faster than loading ORM instances."""
+    stored_fields = HazardResponse.model_fields.keys() - {"status"}
+    return select(
+        *(getattr(Hazard, name) for name in sorted(stored_fields)),
+        literal(HazardStatus.ACTIVE.value).label("status"),
+    ).where(build_active_condition())
+
+
+def fetch_hazards(statement: Select[*tuple[object, ...]]) -> list[HazardResponse]:
+    return [HazardResponse(**row) for row in db.session.execute(statement).mappings()]
+
+
+def list_hazards_in_box(box: BoundingBox) -> HazardPage:
+    """Return the box's hazards, or their counts per grid cell if there are too many."""
+    hazards = fetch_hazards(
+        select_active_hazards().where(box.build_condition(Hazard)).limit(MAX_BOX_HAZARD_COUNT + 1)
+    )
+    if len(hazards) <= MAX_BOX_HAZARD_COUNT:
+        return HazardPage(items=hazards, clusters=[], next_cursor=None)
+    return HazardPage(items=[], clusters=list_clusters(box), next_cursor=None)
+
+
+def list_clusters(box: BoundingBox) -> list[HazardClusterResponse]:
+    side_degrees = max(box.width_degrees, box.north - box.south)
+    min_cell_degrees = max(side_degrees / MAX_CLUSTER_CELLS_PER_SIDE, MIN_CLUSTER_CELL_DEGREES)
+    # A power of two keeps the grid fixed while the map pans.
+    cell_degrees = 2.0 ** math.ceil(math.log2(min_cell_degrees))
+    rows = db.session.execute(
+        select(func.avg(Hazard.lat), func.avg(Hazard.lng), func.count())
+        .where(build_active_condition(), box.build_condition(Hazard))
+        .group_by(func.floor(Hazard.lat / cell_degrees), func.floor(Hazard.lng / cell_degrees))
+    )
+    return [HazardClusterResponse(lat=lat, lng=lng, hazard_count=count) for lat, lng, count in rows]
+
+
+def list_hazards_near(center: Position, radius_meters: int) -> NearbyHazardsResponse:
+    """Return the hazards, nearest first, and the hotspots around `center`."""
+    point = func.geography(build_point(center.lat, center.lng))
+    hazards = fetch_hazards(
+        select_active_hazards()
+        .where(build_distance_condition(Hazard.geography, point, radius_meters))
+        .order_by(Hazard.geography.op("<->")(point))
+        .limit(MAX_NEARBY_HAZARD_COUNT + 1)
+    )
+    if len(hazards) > MAX_NEARBY_HAZARD_COUNT:
+        first_omitted_hazard = hazards.pop()
+        radius_meters = math.floor(estimate_distance_meters(center, first_omitted_hazard))
+    return NearbyHazardsResponse(
+        hazards=hazards,
+        hotspots=hotspots.list_hotspots_near(center, radius_meters),
+        radius_meters=radius_meters,
+    )
+
+
+def list_hazards_along_path(path: Sequence[Position]) -> RouteHazardsResponse:
+    """Return the active hazards and the hotspots on a path, in no particular order."""
+    if len(path) < 2:
+        return RouteHazardsResponse(hazards=[], hotspots=[])
+    sections = build_path_sections(path)
+    is_on_path = build_distance_condition(Hazard.geography, sections.c.line, ROUTE_CORRIDOR_METERS)
+    hazards = fetch_hazards(
+        select_active_hazards()
+        .join_from(Hazard, sections, is_on_path)
+        .distinct()
+        .limit(MAX_ROUTE_HAZARD_COUNT)
+    )
+    return RouteHazardsResponse(hazards=hazards, hotspots=hotspots.list_hotspots_along_path(path))
