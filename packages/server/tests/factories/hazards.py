@@ -39,10 +39,8 @@ class HazardFactory(ModelFactory):
 class HazardNoteFactory(ModelFactory):
     class Meta:
         model = HazardNote
-        exclude = ("hazard",)
 
     hazard = factory.SubFactory(HazardFactory)
-    hazard_id = factory.SelfAttribute("hazard.id")
     text = factory.Sequence(lambda index: f"Note {index}")
 
 

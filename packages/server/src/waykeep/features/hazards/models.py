@@ -4,7 +4,7 @@ from uuid import UUID
 
 from geoalchemy2 import Geography, Geometry, WKBElement
 from sqlalchemy import ARRAY, BigInteger, ColumnElement, Computed, ForeignKey, Index, and_, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import CreationTime, Model, UuidPrimaryKey
@@ -139,3 +139,5 @@ class HazardNote(Model):
     text: Mapped[str]
     hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+
+    hazard: Mapped[Hazard] = relationship()

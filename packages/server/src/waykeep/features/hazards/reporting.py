@@ -7,6 +7,7 @@ from sqlalchemy import exists, func, select
 from waykeep.core.database import db
 from waykeep.core.errors import ConflictError
 from waykeep.core.geometry import build_point
+from waykeep.core.locks import acquire_lock
 from waykeep.features.accounts.models import User
 from waykeep.features.hazards.areas import METERS_PER_DEGREE, build_distance_condition
 from waykeep.features.hazards.hotspot_cells import list_cell_ids
@@ -52,11 +53,6 @@ def report_hazard(user: User, request: HazardReportRequest) -> Hazard:
         db.session.add(HazardNote(hazard_id=hazard.id, author_id=user.id, text=request.note))
     db.session.commit()
     return hazard
-
-
-def acquire_lock(name: str) -> None:
-    """Wait for a PostgreSQL advisory lock, which is held until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def lock_merge_area(request: HazardReportRequest) -> None:

@@ -5,9 +5,9 @@ from flask_limiter import RateLimitExceeded
 
 from waykeep.core.pagination import PageQuery
 from waykeep.features.accounts.authentication import get_current_user, token_auth
+from waykeep.features.accounts.user_rate_limits import format_limit_error, limit_per_user
 from waykeep.features.hazards import hotspots, reporting, search, service
 from waykeep.features.hazards.models import HazardNote
-from waykeep.features.hazards.rate_limits import format_limit_error, limit_per_user
 from waykeep.features.hazards.schemas import (
     BoundingBoxQuery,
     HazardDetailResponse,

@@ -31,14 +31,15 @@ LATEST_NOTE_COUNT = 5
 MIN_GONE_VOTES_TO_EXPIRE = 3
 
 
-def get_hazard(user: User, hazard_id: UUID) -> Hazard:
-    """Return the hazard, which only a moderator sees while it is hidden.
+def resolve_hazard_id(hazard_or_report_id: UUID) -> UUID:
+    """Accept the id of a merged report: a write queued offline behind it knows no other id."""
+    report = db.session.get(HazardReport, hazard_or_report_id)
+    return report.hazard_id if report else hazard_or_report_id
 
-    `hazard_id` may be the id of a report that was merged into the hazard, because a vote or note
-    that is queued offline behind its report knows no other id.
-    """
-    report = db.session.get(HazardReport, hazard_id)
-    hazard = db.session.get(Hazard, report.hazard_id if report else hazard_id)
+
+def get_hazard(user: User, hazard_id: UUID) -> Hazard:
+    """Return the hazard, which only a moderator sees while it is hidden."""
+    hazard = db.session.get(Hazard, resolve_hazard_id(hazard_id))
     if hazard is None or (hazard.hidden and not user.is_moderator):
         raise NotFoundError(f"no visible hazard has id={hazard_id}", code="hazard_not_found")
     return hazard
