@@ -2,6 +2,7 @@ import factory
 
 from tests.factories.accounts import UserFactory
 from tests.factories.base import ModelFactory
+from waykeep.core.database import db
 from waykeep.features.drivers.models import DriverProfile, DriverReview, VehicleType
 
 
@@ -30,3 +31,4 @@ class DriverReviewFactory(ModelFactory):
         if not self.hidden:
             self.driver.rating_sum += self.stars
             self.driver.rating_count += 1
+            db.session.commit()

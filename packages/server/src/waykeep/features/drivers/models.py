@@ -57,6 +57,8 @@ class DriverProfile(Model):
         Computed("fold_text(display_name || ' ' || area)", persisted=True)
     )
 
+    # Whether the requesting user upvoted this driver.
+    upvoted: Mapped[bool] = query_expression()
     user: Mapped[User] = relationship()
 
     @property
@@ -90,6 +92,10 @@ class DriverReview(Model):
     upvoted: Mapped[bool] = query_expression()
     driver: Mapped[DriverProfile] = relationship()
     author: Mapped[User | None] = relationship()
+
+    @property
+    def author_name(self) -> str | None:
+        return (self.author.display_name or None) if self.author else None
 
 
 class DriverUpvote(Model):

@@ -24,6 +24,9 @@ class BookingStatus(enum.StrEnum):
     CANCELLED = "cancelled"
 
 
+OPEN_STATUSES = (BookingStatus.REQUESTED, BookingStatus.ACCEPTED)
+
+
 class TourOffer(Model):
     """A tour and its bookings change only while this row is locked."""
 
@@ -48,6 +51,10 @@ class TourOffer(Model):
     created_at: Mapped[CreationTime]
 
     operator: Mapped[DriverProfile] = relationship()
+
+    @property
+    def is_on_offer(self) -> bool:
+        return not (self.withdrawn or self.hidden or self.operator.hidden)
 
 
 class Booking(Model):

@@ -1,0 +1,17 @@
+from sqlalchemy import event
+
+from waykeep.core.database import db
+
+
+def count_queries(client, url):
+    """Return the number of SQL statements that one successful GET request executes."""
+    statements = []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    response = client.get(url)
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+    assert response.status_code == 200
+    return len(statements)
