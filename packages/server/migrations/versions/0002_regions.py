@@ -2,7 +2,8 @@
 
 import sqlalchemy as sa
 from alembic import op
-from geoalchemy2 import Geography
+from geoalchemy2 import Geography, Geometry
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 
 revision = "0002"
 down_revision = "0001"
@@ -21,7 +22,36 @@ def upgrade() -> None:
         sa.Column("east", sa.Double(), nullable=False),
         sa.Column("north", sa.Double(), nullable=False),
     )
+    op.create_table(
+        "map_features",
+        sa.Column("id", sa.BigInteger(), primary_key=True),
+        sa.Column("layer", sa.Text(), nullable=False),
+        sa.Column("feature_class", sa.Text()),
+        sa.Column("name", sa.Text()),
+        sa.Column("structure", sa.Text()),
+        sa.Column("height_meters", sa.Double()),
+        sa.Column("min_zoom", sa.SmallInteger(), nullable=False, index=True),
+        sa.Column("max_zoom", sa.SmallInteger(), nullable=False),
+        sa.Column("geometry", Geometry("GEOMETRY", 3857), nullable=False),
+    )
+    create_road_table(
+        "road_ways",
+        sa.Column("node_ids", sa.ARRAY(sa.BigInteger()), nullable=False),
+        sa.Column("node_lats", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("node_lngs", sa.ARRAY(sa.Double()), nullable=False),
+    )
+    create_road_table("road_nodes")
+    create_road_table("road_relations", sa.Column("members", JSONB(), nullable=False))
     create_place_tables()
+
+
+def create_road_table(name: str, *columns: sa.Column) -> None:
+    op.create_table(
+        name,
+        sa.Column("id", sa.BigInteger(), primary_key=True, autoincrement=False),
+        sa.Column("tags", JSONB(), nullable=False),
+        *columns,
+    )
 
 
 def create_place_tables() -> None:
@@ -33,16 +63,13 @@ def create_place_tables() -> None:
         sa.Column("street_address", sa.Text()),
         sa.Column("locality", sa.Text()),
         sa.Column("search_names", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("name_words", TSVECTOR(), nullable=False),
+        sa.Column("all_words", TSVECTOR(), nullable=False),
         sa.Column("location", Geography("POINT", 4326), nullable=False),
     )
-    op.create_index(
-        "ix_places_search_text",
-        "places",
-        ["search_text"],
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
+    op.create_index("ix_places_name_words", "places", ["name_words"], postgresql_using="gin")
+    op.create_index("ix_places_all_words", "places", ["all_words"], postgresql_using="gin")
+    op.create_table("search_words", sa.Column("word", sa.Text(collation="C"), primary_key=True))
     op.create_table(
         "streets",
         sa.Column("id", sa.BigInteger(), primary_key=True),
@@ -61,5 +88,10 @@ def create_place_tables() -> None:
 def downgrade() -> None:
     op.drop_table("localities")
     op.drop_table("streets")
+    op.drop_table("search_words")
     op.drop_table("places")
+    op.drop_table("road_relations")
+    op.drop_table("road_nodes")
+    op.drop_table("road_ways")
+    op.drop_table("map_features")
     op.drop_table("regions")

@@ -25,11 +25,8 @@ class PlaceFactory(PointFactory):
     street_address = None
     locality = None
     search_names = factory.LazyAttribute(lambda place: normalize_search_text(place.name))
-    search_text = factory.LazyAttribute(
-        lambda place: normalize_search_text(
-            f"{place.name} {place.street_address or ''} {place.locality or ''}"
-        )
-    )
+    name_words = factory.SelfAttribute("search_names")
+    all_words = factory.SelfAttribute("search_names")
 
 
 class LocalityFactory(PointFactory):

@@ -1,6 +1,128 @@
 """The routing interface."""
 
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from pathlib import Path
 from typing import Protocol
+from uuid import UUID
+
+from waykeep.core.geometry import Coordinates
+
+# Longitude, then latitude, as in GeoJSON.
+Position = tuple[float, float]
 
 
-class RoutingService(Protocol): ...
+class TripMode(StrEnum):
+    DRIVE = "drive"
+    BUS = "bus"
+    WALK = "walk"
+
+
+class Maneuver(StrEnum):
+    DEPART = "depart"
+    STRAIGHT = "straight"
+    SLIGHT_LEFT = "slightLeft"
+    LEFT = "left"
+    SHARP_LEFT = "sharpLeft"
+    U_TURN_LEFT = "uTurnLeft"
+    SLIGHT_RIGHT = "slightRight"
+    RIGHT = "right"
+    SHARP_RIGHT = "sharpRight"
+    U_TURN_RIGHT = "uTurnRight"
+    KEEP_LEFT = "keepLeft"
+    KEEP_RIGHT = "keepRight"
+    EXIT_LEFT = "exitLeft"
+    EXIT_RIGHT = "exitRight"
+    MERGE = "merge"
+    ROUNDABOUT = "roundabout"
+    FERRY = "ferry"
+    STAIRS = "stairs"
+    ELEVATOR = "elevator"
+    ARRIVE = "arrive"
+
+
+@dataclass(frozen=True)
+class RouteStep:
+    """A maneuver at `geometry[start_index]`, and the travel from there to the next maneuver."""
+
+    maneuver: Maneuver
+    start_index: int
+    distance_meters: float
+    duration_seconds: float
+    street_name: str | None
+    roundabout_exit_number: int | None
+    instruction: str
+    # Contains no distance, so that the app can add one in the user's units.
+    spoken_instruction: str
+
+
+@dataclass(frozen=True)
+class Route:
+    distance_meters: float
+    duration_seconds: float
+    geometry: list[Position]
+    steps: list[RouteStep]
+
+
+@dataclass(frozen=True)
+class AreaPenalty:
+    """An extra cost for each road within `radius_meters` of a point."""
+
+    center: Coordinates
+    radius_meters: float
+    penalty_seconds: float
+
+
+@dataclass(frozen=True)
+class RouteParameters:
+    origin: Coordinates
+    destination: Coordinates
+    mode: TripMode
+    # The direction of travel at the origin, clockwise from north.
+    heading_degrees: float | None = None
+    penalties: Sequence[AreaPenalty] = ()
+
+
+@dataclass(frozen=True)
+class TravelEstimate:
+    distance_meters: float
+    duration_seconds: float
+
+
+class NoRouteError(Exception):
+    """The graph does not connect the points in the requested mode."""
+
+
+class OutsideGraphError(Exception):
+    """The graph has no road near one of the points."""
+
+
+class RoutingUnavailableError(Exception):
+    """The graph is missing, or the engine is overloaded."""
+
+
+class GraphBuildError(Exception):
+    """The engine could not build a graph from the roads."""
+
+
+class RoutingService(Protocol):
+    """Routes on the graph of one imported region. A graph never changes once it is built."""
+
+    def build_graph(self, graph_id: UUID, roads_path: Path, drives_on_right: bool) -> None:
+        """Build from an OpenStreetMap PBF file that has a country boundary around its roads."""
+
+    def has_graph(self, graph_id: UUID) -> bool: ...
+
+    def delete_other_graphs(self, retained_graph_ids: Collection[UUID]) -> None: ...
+
+    def compute_route(self, graph_id: UUID, parameters: RouteParameters) -> Route: ...
+
+    def estimate_travel(
+        self,
+        graph_id: UUID,
+        origin: Coordinates,
+        destinations: Sequence[Coordinates],
+        mode: TripMode,
+    ) -> list[TravelEstimate | None]:
+        """Return one estimate per destination, or None for one that is unreachable."""

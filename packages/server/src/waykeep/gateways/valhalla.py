@@ -1,8 +1,159 @@
 """Routes computed in-process by Valhalla."""
 
+import shutil
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+from valhalla import ValhallaError
+
 from waykeep.core.config import Settings
+from waykeep.core.geometry import Coordinates
+from waykeep.gateways.routing import (
+    NoRouteError,
+    OutsideGraphError,
+    Route,
+    RouteParameters,
+    TravelEstimate,
+    TripMode,
+)
+from waykeep.gateways.valhalla_actors import Action, ActorPool
+from waykeep.gateways.valhalla_graphs import build_graph_directory
+from waykeep.gateways.valhalla_responses import convert_to_meters, parse_route, parse_shape
+
+COSTINGS_BY_MODE = {TripMode.DRIVE: "auto", TripMode.BUS: "bus", TripMode.WALK: "pedestrian"}
+# A point that is farther than this from every road is outside the covered area.
+MAX_SNAP_DISTANCE_METERS = 1000
+MAX_PENALIZED_ROAD_COUNT = 100
+WALKING_SPEED_KMH = 5
+
+NO_EDGE_NEAR_LOCATION_ERROR_CODE = 171
+# Distance limit exceeded, unconnected regions, unreachable location, no path.
+NO_ROUTE_ERROR_CODES = {154, 170, 441, 442}
+
+
+def format_location(point: Coordinates, **options: float) -> dict[str, float]:
+    return {"lat": point.lat, "lon": point.lng, **options}
+
+
+def build_route_request(parameters: RouteParameters) -> dict[str, Any]:
+    origin, destination = (
+        format_location(point, search_cutoff=MAX_SNAP_DISTANCE_METERS)
+        for point in (parameters.origin, parameters.destination)
+    )
+    if parameters.heading_degrees is not None:
+        origin["heading"] = round(parameters.heading_degrees)
+    return {
+        "locations": [origin, destination],
+        "costing": COSTINGS_BY_MODE[parameters.mode],
+        "language": "en-GB",
+        # One step per roundabout, which names the exit.
+        "roundabout_exits": False,
+    }
+
+
+def build_matrix_request(
+    origin: Coordinates, destinations: Sequence[Coordinates], mode: TripMode
+) -> dict[str, Any]:
+    return {
+        "sources": [format_location(origin, search_cutoff=MAX_SNAP_DISTANCE_METERS)],
+        # No cutoff, because one destination without a road would fail the whole request.
+        "targets": [format_location(point) for point in destinations],
+        "costing": COSTINGS_BY_MODE[mode],
+    }
 
 
 class ValhallaRoutingService:
     def __init__(self, settings: Settings) -> None:
-        self.settings = settings
+        self.graphs_directory = settings.data_directory / "graphs"
+        self.actor_pool = ActorPool()
+
+    def get_graph_directory(self, graph_id: UUID) -> Path:
+        return self.graphs_directory / str(graph_id)
+
+    def build_graph(self, graph_id: UUID, roads_path: Path, drives_on_right: bool) -> None:
+        build_graph_directory(self.get_graph_directory(graph_id), roads_path, drives_on_right)
+
+    def has_graph(self, graph_id: UUID) -> bool:
+        return self.get_graph_directory(graph_id).is_dir()
+
+    def delete_other_graphs(self, retained_graph_ids: Collection[UUID]) -> None:
+        retained_directories = map(self.get_graph_directory, retained_graph_ids)
+        for directory in set(self.graphs_directory.glob("*/")).difference(retained_directories):
+            shutil.rmtree(directory)
+
+    def compute_route(self, graph_id: UUID, parameters: RouteParameters) -> Route:
+        request = build_route_request(parameters)
+        if parameters.penalties:
+            request["linear_cost_factors"] = self.compute_cost_factors(graph_id, parameters)
+        return parse_route(self.run_action(graph_id, "route", request))
+
+    def estimate_travel(
+        self,
+        graph_id: UUID,
+        origin: Coordinates,
+        destinations: Sequence[Coordinates],
+        mode: TripMode,
+    ) -> list[TravelEstimate | None]:
+        request = build_matrix_request(origin, destinations, mode)
+        try:
+            (cells,) = self.run_action(graph_id, "matrix", request)["sources_to_targets"]
+        except NoRouteError:
+            return [None] * len(destinations)
+        return [
+            None
+            if cell["time"] is None
+            else TravelEstimate(convert_to_meters(cell["distance"]), cell["time"])
+            for cell in cells
+        ]
+
+    def compute_cost_factors(
+        self, graph_id: UUID, parameters: RouteParameters
+    ) -> list[dict[str, Any]]:
+        """Express the penalties as cost factors on road shapes, in both directions."""
+        request = {
+            "locations": [
+                format_location(penalty.center, radius=round(penalty.radius_meters))
+                for penalty in parameters.penalties
+            ],
+            "costing": COSTINGS_BY_MODE[parameters.mode],
+            "verbose": True,
+        }
+        locations = self.run_action(graph_id, "locate", request)
+        factors_by_shape: dict[str, float] = defaultdict(lambda: 1.0)
+        for penalty, location in zip(parameters.penalties, locations, strict=True):
+            # The two directions of a road share one shape.
+            edges_by_shape = {edge["edge_info"]["shape"]: edge for edge in location["edges"] or []}
+            for shape, edge in edges_by_shape.items():
+                travel_seconds = estimate_edge_seconds(edge["edge"], parameters.mode)
+                factors_by_shape[shape] += penalty.penalty_seconds / travel_seconds
+        return [
+            {
+                "type": "Feature",
+                "geometry": {"type": "LineString", "coordinates": parse_shape(shape)[::direction]},
+                "properties": {"factor": factor},
+            }
+            for shape, factor in list(factors_by_shape.items())[:MAX_PENALIZED_ROAD_COUNT]
+            for direction in (1, -1)
+        ]
+
+    def run_action(self, graph_id: UUID, action: Action, request: dict[str, Any]) -> Any:
+        try:
+            return self.actor_pool.run_action(self.get_graph_directory(graph_id), action, request)
+        except ValhallaError as error:
+            if error.code == NO_EDGE_NEAR_LOCATION_ERROR_CODE:
+                raise OutsideGraphError(
+                    f"no road is within {MAX_SNAP_DISTANCE_METERS} m of a requested point"
+                ) from error
+            if error.code in NO_ROUTE_ERROR_CODES:
+                raise NoRouteError(
+                    f"no route connects the points with costing={request['costing']}"
+                ) from error
+            raise
+
+
+def estimate_edge_seconds(edge: dict[str, Any], mode: TripMode) -> float:
+    speed_kmh = WALKING_SPEED_KMH if mode is TripMode.WALK else edge["speeds"]["default"]
+    return float(max(edge["geo_attributes"]["length"], 1) / (max(speed_kmh, 1) / 3.6))

@@ -1,7 +1,8 @@
 from enum import StrEnum
 
 from geoalchemy2 import Geography, WKBElement
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, Text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waykeep.core.database import Model
@@ -27,17 +28,23 @@ class PlaceCategory(StrEnum):
     OTHER = "other"
 
 
+AMENITY_CATEGORIES = (
+    PlaceCategory.FUEL,
+    PlaceCategory.FOOD,
+    PlaceCategory.HOSPITAL,
+    PlaceCategory.CLINIC,
+    PlaceCategory.BEACH,
+    PlaceCategory.PHARMACY,
+)
+
+
 class Place(Model):
     """A point of interest, address, street or locality that search can return."""
 
     __tablename__ = "places"
     __table_args__ = (
-        Index(
-            "ix_places_search_text",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        Index("ix_places_name_words", "name_words", postgresql_using="gin"),
+        Index("ix_places_all_words", "all_words", postgresql_using="gin"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
@@ -47,9 +54,19 @@ class Place(Model):
     locality: Mapped[str | None]
     # The normalised name and its translations, separated by "|".
     search_names: Mapped[str]
-    # The normalised words of the names, street_address and locality.
-    search_text: Mapped[str]
+    name_words: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    # name_words, and the words of the category, street_address and locality.
+    all_words: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     location: Mapped[WKBElement] = mapped_column(Geography("POINT", WGS84_SRID), deferred=True)
+
+
+class SearchWord(Model):
+    """A word of any place, for the correction of typing errors."""
+
+    __tablename__ = "search_words"
+
+    # Byte order makes the words with one prefix a range of the primary key.
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
 
 
 class Street(Model):

@@ -1,0 +1,2 @@
+class RegionImportError(Exception):
+    """The import cannot complete. The previous region is unchanged."""

@@ -1,0 +1,80 @@
+"""Conversion of Valhalla's route response."""
+
+from itertools import accumulate
+from typing import Any
+
+from waykeep.gateways.routing import Maneuver, Position, Route, RouteStep
+
+POLYLINE_UNITS_PER_DEGREE = 1_000_000
+METERS_PER_KILOMETER = 1000
+
+# Keys are values of Valhalla's DirectionsLeg.Maneuver.Type. Every other type goes straight on.
+MANEUVERS_BY_TYPE = {
+    **dict.fromkeys((1, 2, 3), Maneuver.DEPART),
+    **dict.fromkeys((4, 5, 6), Maneuver.ARRIVE),
+    9: Maneuver.SLIGHT_RIGHT,
+    10: Maneuver.RIGHT,
+    11: Maneuver.SHARP_RIGHT,
+    12: Maneuver.U_TURN_RIGHT,
+    13: Maneuver.U_TURN_LEFT,
+    14: Maneuver.SHARP_LEFT,
+    15: Maneuver.LEFT,
+    16: Maneuver.SLIGHT_LEFT,
+    **dict.fromkeys((18, 20), Maneuver.EXIT_RIGHT),
+    **dict.fromkeys((19, 21), Maneuver.EXIT_LEFT),
+    23: Maneuver.KEEP_RIGHT,
+    24: Maneuver.KEEP_LEFT,
+    **dict.fromkeys((25, 37, 38), Maneuver.MERGE),
+    26: Maneuver.ROUNDABOUT,
+    28: Maneuver.FERRY,
+    39: Maneuver.ELEVATOR,
+    **dict.fromkeys((40, 41), Maneuver.STAIRS),
+}
+
+
+def parse_route(response: dict[str, Any]) -> Route:
+    (leg,) = response["trip"]["legs"]
+    return Route(
+        distance_meters=convert_to_meters(leg["summary"]["length"]),
+        duration_seconds=leg["summary"]["time"],
+        geometry=parse_shape(leg["shape"]),
+        steps=[parse_step(maneuver) for maneuver in leg["maneuvers"]],
+    )
+
+
+def parse_step(maneuver: dict[str, Any]) -> RouteStep:
+    street_names = maneuver.get("begin_street_names") or maneuver.get("street_names")
+    instruction = maneuver["instruction"]
+    # Unlike the other verbal texts, the alert never contains a distance.
+    spoken_instruction = maneuver.get("verbal_transition_alert_instruction", instruction)
+    return RouteStep(
+        maneuver=MANEUVERS_BY_TYPE.get(maneuver["type"], Maneuver.STRAIGHT),
+        start_index=maneuver["begin_shape_index"],
+        distance_meters=convert_to_meters(maneuver["length"]),
+        duration_seconds=maneuver["time"],
+        street_name=street_names[0] if street_names else None,
+        roundabout_exit_number=maneuver.get("roundabout_exit_count") or None,
+        instruction=instruction.removesuffix("."),
+        spoken_instruction=spoken_instruction.removesuffix("."),
+    )
+
+
+def convert_to_meters(kilometers: float) -> int:
+    return round(kilometers * METERS_PER_KILOMETER)
+
+
+def parse_shape(shape: str) -> list[Position]:
+    """Decode an encoded polyline: zigzag varints of alternating latitude and longitude deltas."""
+    deltas = []
+    value = shift = 0
+    for byte in shape.encode():
+        chunk = byte - 63
+        value |= (chunk & 0x1F) << shift
+        shift += 5
+        if chunk < 0x20:
+            deltas.append(~(value >> 1) if value & 1 else value >> 1)
+            value = shift = 0
+    return [
+        (lng / POLYLINE_UNITS_PER_DEGREE, lat / POLYLINE_UNITS_PER_DEGREE)
+        for lat, lng in zip(accumulate(deltas[::2]), accumulate(deltas[1::2]), strict=True)
+    ]
