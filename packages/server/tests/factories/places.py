@@ -5,35 +5,34 @@ from waykeep.features.places.models import Locality, Place, PlaceCategory, Stree
 from waykeep.features.places.search_text import normalize_search_text
 
 
-class PointFactory(ModelFactory):
-    class Meta:
-        abstract = True
-
-    class Params:
-        lat = 43.74
-        lng = 7.42
-
-    location = factory.LazyAttribute(lambda row: f"POINT({row.lng} {row.lat})")
+def format_point(row):
+    return f"POINT({row.lng} {row.lat})"
 
 
-class PlaceFactory(PointFactory):
+class PlaceFactory(ModelFactory):
     class Meta:
         model = Place
 
     name = "Café de Paris"
     category = PlaceCategory.FOOD
-    street_address = None
-    locality = None
+    lat = 43.74
+    lng = 7.42
+    location = factory.LazyAttribute(format_point)
     search_names = factory.LazyAttribute(lambda place: normalize_search_text(place.name))
     name_words = factory.SelfAttribute("search_names")
     all_words = factory.SelfAttribute("search_names")
 
 
-class LocalityFactory(PointFactory):
+class LocalityFactory(ModelFactory):
     class Meta:
         model = Locality
 
+    class Params:
+        lat = 43.74
+        lng = 7.42
+
     name = "Monte-Carlo"
+    location = factory.LazyAttribute(format_point)
 
 
 class StreetFactory(ModelFactory):

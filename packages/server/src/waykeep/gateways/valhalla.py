@@ -21,7 +21,7 @@ from waykeep.gateways.routing import (
 )
 from waykeep.gateways.valhalla_actors import Action, ActorPool
 from waykeep.gateways.valhalla_graphs import build_graph_directory
-from waykeep.gateways.valhalla_responses import convert_to_meters, parse_route, parse_shape
+from waykeep.gateways.valhalla_responses import parse_matrix_cell, parse_route, parse_shape
 
 COSTINGS_BY_MODE = {TripMode.DRIVE: "auto", TripMode.BUS: "bus", TripMode.WALK: "pedestrian"}
 # A point that is farther than this from every road is outside the covered area.
@@ -48,9 +48,6 @@ def build_route_request(parameters: RouteParameters) -> dict[str, Any]:
     return {
         "locations": [origin, destination],
         "costing": COSTINGS_BY_MODE[parameters.mode],
-        "language": "en-GB",
-        # One step per roundabout, which names the exit.
-        "roundabout_exits": False,
     }
 
 
@@ -88,7 +85,7 @@ class ValhallaRoutingService:
         request = build_route_request(parameters)
         if parameters.penalties:
             request["linear_cost_factors"] = self.compute_cost_factors(graph_id, parameters)
-        return parse_route(self.run_action(graph_id, "route", request))
+        return parse_route(self.run_action(graph_id, "route", request), parameters.mode)
 
     def estimate_travel(
         self,
@@ -102,12 +99,7 @@ class ValhallaRoutingService:
             (cells,) = self.run_action(graph_id, "matrix", request)["sources_to_targets"]
         except NoRouteError:
             return [None] * len(destinations)
-        return [
-            None
-            if cell["time"] is None
-            else TravelEstimate(convert_to_meters(cell["distance"]), cell["time"])
-            for cell in cells
-        ]
+        return [parse_matrix_cell(cell, mode) for cell in cells]
 
     def compute_cost_factors(
         self, graph_id: UUID, parameters: RouteParameters

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 from queue import Empty, LifoQueue
-from typing import Any, Literal
+from typing import Any, Literal, cast
 
 from gevent import get_hub
 from pydantic_core import from_json, to_json
@@ -32,7 +32,7 @@ class ActorSlot:
                 self.graph_directory = graph_directory
             response: str = getattr(self.actor, action)(request)
         except ValhallaError as error:
-            return error
+            return cast(Exception, error)
         except FileNotFoundError:
             return RoutingUnavailableError(
                 f"graph_id={graph_directory.name} is missing; run `flask regions build-graph`"

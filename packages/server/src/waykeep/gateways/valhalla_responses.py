@@ -1,12 +1,17 @@
-"""Conversion of Valhalla's route response."""
+"""Conversion of Valhalla's responses."""
 
+from dataclasses import replace
 from itertools import accumulate
 from typing import Any
 
-from waykeep.gateways.routing import Maneuver, Position, Route, RouteStep
+from waykeep.gateways.routing import Maneuver, Position, Route, RouteStep, TravelEstimate, TripMode
 
 POLYLINE_UNITS_PER_DEGREE = 1_000_000
 METERS_PER_KILOMETER = 1000
+# Valhalla moves a bus at the speed of a car. This is an assumed allowance for its stops.
+BUS_DURATION_FACTOR = 1.4
+ROUNDABOUT_ENTER_TYPE = 26
+ROUNDABOUT_EXIT_TYPE = 27
 
 # Keys are values of Valhalla's DirectionsLeg.Maneuver.Type. Every other type goes straight on.
 MANEUVERS_BY_TYPE = {
@@ -25,24 +30,52 @@ MANEUVERS_BY_TYPE = {
     23: Maneuver.KEEP_RIGHT,
     24: Maneuver.KEEP_LEFT,
     **dict.fromkeys((25, 37, 38), Maneuver.MERGE),
-    26: Maneuver.ROUNDABOUT,
+    **dict.fromkeys((ROUNDABOUT_ENTER_TYPE, ROUNDABOUT_EXIT_TYPE), Maneuver.ROUNDABOUT),
     28: Maneuver.FERRY,
     39: Maneuver.ELEVATOR,
     **dict.fromkeys((40, 41), Maneuver.STAIRS),
 }
 
 
-def parse_route(response: dict[str, Any]) -> Route:
+def parse_route(response: dict[str, Any], mode: TripMode) -> Route:
     (leg,) = response["trip"]["legs"]
+    steps: list[RouteStep] = []
+    previous_type = None
+    for maneuver in leg["maneuvers"]:
+        step = parse_step(maneuver, mode)
+        if (previous_type, maneuver["type"]) == (ROUNDABOUT_ENTER_TYPE, ROUNDABOUT_EXIT_TYPE):
+            step = merge_roundabout_steps(steps.pop(), step)
+        steps.append(step)
+        previous_type = maneuver["type"]
     return Route(
         distance_meters=convert_to_meters(leg["summary"]["length"]),
-        duration_seconds=leg["summary"]["time"],
+        duration_seconds=adjust_duration(leg["summary"]["time"], mode),
         geometry=parse_shape(leg["shape"]),
-        steps=[parse_step(maneuver) for maneuver in leg["maneuvers"]],
+        steps=steps,
     )
 
 
-def parse_step(maneuver: dict[str, Any]) -> RouteStep:
+def merge_roundabout_steps(entry_step: RouteStep, exit_step: RouteStep) -> RouteStep:
+    """Return one step that starts at the entry and continues along the street of the exit."""
+    return replace(
+        entry_step,
+        distance_meters=entry_step.distance_meters + exit_step.distance_meters,
+        duration_seconds=entry_step.duration_seconds + exit_step.duration_seconds,
+        street_name=exit_step.street_name,
+    )
+
+
+def parse_matrix_cell(cell: dict[str, Any], mode: TripMode) -> TravelEstimate | None:
+    if cell["time"] is None:
+        return None
+    return TravelEstimate(convert_to_meters(cell["distance"]), adjust_duration(cell["time"], mode))
+
+
+def adjust_duration(seconds: float, mode: TripMode) -> float:
+    return seconds * BUS_DURATION_FACTOR if mode is TripMode.BUS else seconds
+
+
+def parse_step(maneuver: dict[str, Any], mode: TripMode) -> RouteStep:
     street_names = maneuver.get("begin_street_names") or maneuver.get("street_names")
     instruction = maneuver["instruction"]
     # Unlike the other verbal texts, the alert never contains a distance.
@@ -51,7 +84,7 @@ def parse_step(maneuver: dict[str, Any]) -> RouteStep:
         maneuver=MANEUVERS_BY_TYPE.get(maneuver["type"], Maneuver.STRAIGHT),
         start_index=maneuver["begin_shape_index"],
         distance_meters=convert_to_meters(maneuver["length"]),
-        duration_seconds=maneuver["time"],
+        duration_seconds=adjust_duration(maneuver["time"], mode),
         street_name=street_names[0] if street_names else None,
         roundabout_exit_number=maneuver.get("roundabout_exit_count") or None,
         instruction=instruction.removesuffix("."),

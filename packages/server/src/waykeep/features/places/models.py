@@ -28,14 +28,13 @@ class PlaceCategory(StrEnum):
     OTHER = "other"
 
 
-AMENITY_CATEGORIES = (
-    PlaceCategory.FUEL,
-    PlaceCategory.FOOD,
-    PlaceCategory.HOSPITAL,
-    PlaceCategory.CLINIC,
-    PlaceCategory.BEACH,
-    PlaceCategory.PHARMACY,
-)
+class AmenityCategory(StrEnum):
+    FUEL = PlaceCategory.FUEL
+    FOOD = PlaceCategory.FOOD
+    HOSPITAL = PlaceCategory.HOSPITAL
+    CLINIC = PlaceCategory.CLINIC
+    BEACH = PlaceCategory.BEACH
+    PHARMACY = PlaceCategory.PHARMACY
 
 
 class Place(Model):
@@ -50,12 +49,14 @@ class Place(Model):
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     name: Mapped[str]
     category: Mapped[PlaceCategory] = mapped_column(index=True)
-    street_address: Mapped[str | None]
-    locality: Mapped[str | None]
+    # The street address and the locality, where they are known.
+    address: Mapped[str | None]
+    lat: Mapped[float]
+    lng: Mapped[float]
     # The normalised name and its translations, separated by "|".
     search_names: Mapped[str]
     name_words: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
-    # name_words, and the words of the category, street_address and locality.
+    # name_words, and the words of the category and the address.
     all_words: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     location: Mapped[WKBElement] = mapped_column(Geography("POINT", WGS84_SRID), deferred=True)
 

@@ -14,8 +14,11 @@ def normalize_search_text(text: str) -> str:
     return NON_ALPHANUMERIC_PATTERN.sub(" ", anyascii(text).lower()).strip()
 
 
+def add_joined_pairs(words: list[str]) -> list[str]:
+    """Append each joined pair of neighbours, so that "montecarlo" finds Monte-Carlo."""
+    return words + [first + second for first, second in pairwise(words)]
+
+
 def list_indexed_words(text: str) -> list[str]:
-    """Return the words and each joined pair, so that "montecarlo" finds Monte-Carlo."""
-    words = normalize_search_text(text).split()
-    indexed_words = words + [first + second for first, second in pairwise(words)]
-    return [word[:MAX_WORD_LENGTH] for word in indexed_words]
+    words = add_joined_pairs(normalize_search_text(text).split())
+    return [word[:MAX_WORD_LENGTH] for word in words]

@@ -1,4 +1,5 @@
 import gzip
+from typing import Any
 
 from apiflask import APIBlueprint
 from flask import Response, request
@@ -11,6 +12,9 @@ from waykeep.features.regions.schemas import RegionResponse
 blueprint = APIBlueprint("regions", __name__, url_prefix="/api")
 
 TILE_MEDIA_TYPE = "application/vnd.mapbox-vector-tile"
+TILE_RESPONSES: dict[int | str, Any] = {
+    200: {"description": "A vector tile", "content": {TILE_MEDIA_TYPE: {}}}
+}
 TILE_MAX_AGE_SECONDS = 3600
 TILE_GZIP_LEVEL = 3
 
@@ -23,7 +27,7 @@ def get_region() -> Region:
 
 @blueprint.get("/tiles/<int:z>/<int:x>/<int:y>.mvt")
 @limiter.limit(build_address_limit(1200, "minute"))
-@blueprint.doc(responses={200: {"description": "A vector tile", "content": {TILE_MEDIA_TYPE: {}}}})
+@blueprint.doc(responses=TILE_RESPONSES)
 def get_tile(z: int, x: int, y: int) -> Response:
     response = Response(mimetype=TILE_MEDIA_TYPE)
     response.cache_control.public = True

@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from waykeep.features.places.models import AMENITY_CATEGORIES, PlaceCategory
+from waykeep.features.places.models import AmenityCategory, PlaceCategory
 from waykeep.features.places.search_text import list_indexed_words, normalize_search_text
 from waykeep.features.regions.importing.map_tags import PLACE_LABEL_CLASSES, Tags, find_tag_match
 
@@ -80,7 +80,7 @@ def classify_place(tags: Tags) -> PlaceAttributes | None:
     street_address = format_street_address(tags)
     category = find_category(tags)
     name = tags.get("name") or tags.get("name:en") or tags.get("brand")
-    if category in AMENITY_CATEGORIES:
+    if category and category in AmenityCategory:
         name = name or tags.get("operator")
         if not name:
             place = build_place(GENERIC_NAMES[category], category, tags, street_address)
@@ -97,7 +97,7 @@ def find_category(tags: Tags) -> PlaceCategory | None:
         (category for key, category in CATEGORIES_BY_KEY.items() if key in tags), None
     )
     is_closed_to_public = tags.get("access") in ("private", "no") or tags.get("disused") == "yes"
-    if category in AMENITY_CATEGORIES and is_closed_to_public:
+    if category in AmenityCategory and is_closed_to_public:
         return PlaceCategory.OTHER
     return category
 

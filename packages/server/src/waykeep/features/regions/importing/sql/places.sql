@@ -55,14 +55,13 @@ ANALYZE locality_centers;
 
 INSERT INTO localities (name, location) SELECT name, shape FROM locality_centers;
 
-INSERT INTO places (
-    name, category, street_address, locality, search_names, name_words, all_words, location
-)
+INSERT INTO places (name, category, address, lat, lng, search_names, name_words, all_words, location)
 SELECT
     place.name,
     category,
-    street_address,
-    locality.name,
+    nullif(concat_ws(', ', street_address, locality.name), ''),
+    round(ST_Y(geometry(location))::numeric, 6),
+    round(ST_X(geometry(location))::numeric, 6),
     search_names,
     place.name_words,
     place.name_words || context_words || coalesce(locality.name_words, ''),

@@ -1,0 +1,77 @@
+from enum import StrEnum
+
+from pydantic import Field
+
+from waykeep.core.geometry import Coordinates
+from waykeep.core.pagination import Page
+from waykeep.core.schemas import ApiSchema
+from waykeep.features.places.models import AmenityCategory
+from waykeep.features.places.schemas import PlaceSummary
+from waykeep.gateways.routing import Maneuver, Position, TripMode
+
+
+class RouteKind(StrEnum):
+    FASTEST = "fastest"
+    FEWER_HAZARDS = "fewerHazards"
+
+
+class RouteRequest(ApiSchema):
+    origin: Coordinates
+    destination: Coordinates
+    mode: TripMode
+    # The direction of travel, so that a reroute starts the way the vehicle is facing.
+    heading_degrees: float | None = Field(default=None, ge=0, le=360)
+
+
+class RouteStepResponse(ApiSchema):
+    """A maneuver at `geometry[startIndex]`, and the travel from there to the next maneuver."""
+
+    maneuver: Maneuver
+    start_index: int
+    distance_meters: float
+    duration_seconds: float
+    street_name: str | None
+    roundabout_exit_number: int | None
+    instruction: str
+    spoken_instruction: str
+
+
+class RouteHazardCounts(ApiSchema):
+    pothole_count: int
+    crash_count: int
+    other_count: int
+    hotspot_count: int
+
+
+class RouteResponse(ApiSchema):
+    """`geometry` holds [lng, lat] pairs. `avoidedHazards` counts those of the fastest route."""
+
+    kind: RouteKind
+    distance_meters: float
+    duration_seconds: float
+    # The street that the route follows for the longest distance.
+    main_street_name: str | None
+    geometry: list[Position]
+    steps: list[RouteStepResponse]
+    passed_hazards: RouteHazardCounts
+    avoided_hazards: RouteHazardCounts
+
+
+class RoutePage(Page[RouteResponse]):
+    """The fastest route, then one with fewer hazards if there is one. There is one page."""
+
+
+class AmenityQuery(Coordinates):
+    category: AmenityCategory
+    mode: TripMode = TripMode.DRIVE
+
+
+class AmenityResponse(PlaceSummary):
+    """The distance and duration are along the roads, in the requested mode."""
+
+    distance_meters: float
+    duration_seconds: float
+
+
+class AmenityPage(Page[AmenityResponse]):
+    """In ascending order of `distanceMeters`. There is one page."""
