@@ -1,22 +1,9 @@
 // The car dashboard: Android Auto or CarPlay. It renders the state that it is
 // given and forwards button presses; it computes nothing.
 
-export type CarManeuverKind =
-  | 'depart'
-  | 'arrive'
-  | 'straight'
-  | 'slightLeft'
-  | 'left'
-  | 'sharpLeft'
-  | 'slightRight'
-  | 'right'
-  | 'sharpRight'
-  | 'keepLeft'
-  | 'keepRight'
-  | 'uturn'
-  | 'merge'
-  | 'roundabout'
-  | 'ferry';
+import type { components } from '../api/generated/schema';
+
+export type CarManeuverKind = components['schemas']['Maneuver'];
 
 /** A distance already rounded for display. The car adds the unit's label. */
 export interface CarDistance {
@@ -56,7 +43,7 @@ export interface GuidingCarState {
   status: 'guiding';
   destinationName: string;
   maneuver: CarManeuver;
-  /** Decides the direction of roundabout and U-turn icons. */
+  /** Decides the direction of roundabouts. */
   drivingSide: 'left' | 'right';
   remainingDistance: CarDistance;
   remainingSeconds: number;
