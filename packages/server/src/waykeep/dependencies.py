@@ -10,6 +10,7 @@ from waykeep.core.realtime import EventPublisher, RedisEventPublisher
 from waykeep.gateways.email import EmailGateway, SmtpEmailGateway
 from waykeep.gateways.push import PushGateway
 from waykeep.gateways.routing import RoutingService
+from waykeep.gateways.smpp import SmppSmsGateway
 from waykeep.gateways.sms import SmsGateway
 from waykeep.gateways.valhalla import ValhallaRoutingService
 
@@ -30,7 +31,7 @@ def create_production_dependencies(settings: Settings) -> Dependencies:
         clock=SystemClock(),
         event_publisher=RedisEventPublisher(settings),
         email_gateway=SmtpEmailGateway(settings),
-        sms_gateway=None,
+        sms_gateway=SmppSmsGateway(settings) if settings.smpp_host else None,
         push_gateway=None,
         routing_service=ValhallaRoutingService(settings),
     )

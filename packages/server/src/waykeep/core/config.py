@@ -78,8 +78,9 @@ class Settings(BaseSettings):
     smpp_host: str | None = None
     smpp_port: Port = 2775
     smpp_tls: bool = True
-    smpp_system_id: str | None = None
-    smpp_password: SecretStr | None = None
+    # The lengths are the protocol's; smpplib would truncate longer values silently.
+    smpp_system_id: str | None = Field(default=None, max_length=15)
+    smpp_password: SecretStr | None = Field(default=None, max_length=8)
     smpp_sender: str = "Waykeep"
     smpp_timeout_seconds: float = Field(default=8, gt=0)
     # Per account. With 10 contacts, a panic alert and its all-clear take 20.
@@ -91,6 +92,8 @@ class Settings(BaseSettings):
     cors_origins: OriginList = []
     # The number of reverse proxies whose X-Forwarded-For entry is trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
+    # Per route and API process, for each sign-in or, without one, each client address.
+    requests_per_minute: int = Field(default=600, ge=1)
     # Scales every rate limit that is counted per client address.
     address_rate_limit_factor: int = Field(default=1, ge=1)
 

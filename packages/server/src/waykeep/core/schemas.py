@@ -41,7 +41,14 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+def normalize_email_address(address: str) -> str:
+    # Delivering to such an address needs the SMTPUTF8 extension on every relay.
+    if not address.rpartition("@")[0].isascii():
+        raise ValueError("the part before the @ must be ASCII")
+    return address.lower()
+
+
+EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email_address)]
 # Single-line, because names appear in mail headers and SMS.
 PersonName = Annotated[str, Field(min_length=1, max_length=80), AfterValidator(collapse_whitespace)]
 # As typed; services normalise it with the region's country code.

@@ -5,13 +5,19 @@ import ssl
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, closing, contextmanager
 from dataclasses import dataclass, field
+from email import policy
+from email.charset import QP, Charset
 from typing import Protocol
 
-from flask_mail import Connection, Mail, Message
+from flask_mail import BadHeaderError, Connection, Mail, Message
 
 from waykeep.core.config import Settings
 from waykeep.core.schemas import collapse_whitespace
 from waykeep.gateways.errors import GatewayOutageError, MessageRejectedError
+
+# Flask-Mail's default is 8-bit text with unbounded lines, which a relay may refuse.
+QUOTED_PRINTABLE_UTF8 = Charset("utf-8")
+QUOTED_PRINTABLE_UTF8.body_encoding = QP
 
 
 @dataclass(frozen=True)
@@ -35,6 +41,16 @@ class EmailGateway(Protocol):
         ...
 
 
+class StrictHeaderMessage(Message):
+    def has_bad_headers(self) -> bool:
+        values = "".join([self.msgId, *(self.extra_headers or {}).values()])
+        return super().has_bad_headers() or "\r" in values or "\n" in values
+
+    def as_bytes(self) -> bytes:
+        # At the default of 78, a longer Message-ID or link is encoded and no longer recognised.
+        return self._message().as_bytes(policy=policy.SMTP.clone(max_line_length=998))
+
+
 class SmtpConnection(Connection):
     """Adds the timeout and the certificate verification that Flask-Mail omits."""
 
@@ -51,25 +67,35 @@ class SmtpConnection(Connection):
             host = smtplib.SMTP_SSL(*address, timeout=timeout, context=ssl.create_default_context())
         else:
             host = smtplib.SMTP(*address, timeout=timeout)
-        if settings.mail_security == "starttls":
-            host.starttls(context=ssl.create_default_context())
-        if settings.mail_username and settings.mail_password:
-            host.login(settings.mail_username, settings.mail_password.get_secret_value())
+        try:
+            if settings.mail_security == "starttls":
+                host.starttls(context=ssl.create_default_context())
+            if settings.mail_username and settings.mail_password:
+                host.login(settings.mail_username, settings.mail_password.get_secret_value())
+        except OSError:
+            host.close()
+            raise
         return host
 
     def send_email(self, message: EmailMessage) -> None:
-        mail_message = Message(
+        mail_message = StrictHeaderMessage(
             subject=collapse_whitespace(message.subject),
             sender=("Waykeep", self.settings.mail_sender),
             recipients=[message.to],
             body=message.text,
             html=message.html,
+            charset=QUOTED_PRINTABLE_UTF8,  # type: ignore[arg-type]
             extra_headers=message.headers,
         )
         if message.message_id:
             mail_message.msgId = message.message_id
-        with translate_smtp_errors():
-            self.send(mail_message)
+        try:
+            with translate_smtp_errors():
+                self.send(mail_message)
+        except (BadHeaderError, ValueError) as error:
+            raise MessageRejectedError(
+                f"encoding the address or a header failed with {type(error).__name__}"
+            ) from None
 
 
 class SmtpEmailGateway:
@@ -94,5 +120,9 @@ def translate_smtp_errors() -> Iterator[None]:
         [(reply_code, _)] = error.recipients.values()
         error_class = MessageRejectedError if reply_code >= 500 else GatewayOutageError
         raise error_class(f"SMTP refused the recipient with reply_code={reply_code}") from None
+    except smtplib.SMTPResponseException as error:
+        raise GatewayOutageError(
+            f"SMTP failed with {type(error).__name__} and reply_code={error.smtp_code}"
+        ) from None
     except OSError as error:
         raise GatewayOutageError(f"SMTP failed with {type(error).__name__}") from None
