@@ -32,5 +32,7 @@ class DevSettings(Settings):
     mail_sender: str = "alerts@waykeep.example"
     sms_country_codes: CallingCodeList = list(COUNTRY_CODE_TO_REGION_CODE)  # noqa: RUF012
     cors_origins: OriginList = API_ORIGINS + PREVIEW_ORIGINS
+    # The simulator can replay a drive many times faster than real time.
+    requests_per_minute: int = 6000
     # Every development client shares one address.
     address_rate_limit_factor: int = 1000

@@ -12,12 +12,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from waykeep.core.config import Settings
 from waykeep.core.database import db
 from waykeep.core.errors import register_error_handlers
+from waykeep.core.json_provider import StrictJsonProvider
 from waykeep.core.openapi import configure_openapi
 from waykeep.core.rate_limits import configure_rate_limits
 from waykeep.core.realtime import create_socket_server
+from waykeep.core.request_log import configure_request_log
 from waykeep.core.task_queue import configure_task_queue
 from waykeep.dependencies import Dependencies
 from waykeep.features.accounts.authentication import authenticate_socket
+from waykeep.features.accounts.service import read_session_id
 from waykeep.features.registry import BLUEPRINTS, COMMAND_GROUPS, PERIODIC_TASKS
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
@@ -30,12 +33,14 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
     )
+    app.json = StrictJsonProvider(app)
     app.extensions.update(settings=settings, dependencies=dependencies, clock=dependencies.clock)
     settings.data_directory.mkdir(parents=True, exist_ok=True)
 
     configure_database(app, settings)
     configure_openapi(app)
-    configure_rate_limits(app, settings)
+    configure_request_log(app)
+    configure_rate_limits(app, settings, read_session_id)
     configure_task_queue(app, settings, PERIODIC_TASKS)
     register_error_handlers(app)
     Mail(app)
@@ -59,6 +64,10 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            "pool_size": 10,
+            "max_overflow": 5,
+            # The app gives up after 10 s, and retries.
+            "pool_timeout": 10,
             # Keeps users' data out of logged exceptions.
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import pytest
 
 from waykeep.core.config import Settings, load_settings
@@ -59,6 +61,7 @@ def test_missing_variable_is_named(load_with, name):
         ("MAIL_USERNAME", "user-without-password"),
         ("SMPP_HOST", "host-without-credentials"),
         ("SMPP_SENDER", "Waykeep Road Safety"),
+        ("SMPP_PASSWORD", "longer-than-8"),
         ("SMS_COUNTRY_CODES", "MC"),
         ("SMS_COUNTRY_CODES", "377, 999"),
         ("CORS_ORIGINS", "example.com"),
@@ -74,3 +77,9 @@ def test_error_omits_the_invalid_value(load_with):
         load_with(DATABASE_URL="mysql://waykeep:hunter2@localhost/waykeep")
 
     assert "hunter2" not in str(exit_info.value)
+
+
+def test_example_file_lists_every_setting():
+    example = (Path(__file__).parents[4] / ".env.example").read_text()
+
+    assert [name for name in Settings.model_fields if f"# {name.upper()}=" not in example] == []

@@ -4,6 +4,7 @@ from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 ErrorResponse = tuple[dict[str, Any], int]
 
@@ -74,8 +75,9 @@ def format_service_error(error: ServiceError) -> ErrorResponse:
 
 
 def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
+    default_code = "server_error" if error.status_code >= 500 else "malformed_request"
     body: dict[str, Any] = {
-        "code": ERROR_CODES_BY_STATUS.get(error.status_code, "server_error"),
+        "code": ERROR_CODES_BY_STATUS.get(error.status_code, default_code),
         "message": error.message,
     }
     if error.detail:
@@ -93,6 +95,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ServiceError, format_service_error)
 
     @app.errorhandler(OperationalError)
-    def format_database_error(error: OperationalError) -> ErrorResponse:
-        app.logger.error("database operation failed: %s", type(error.orig).__name__)
+    @app.errorhandler(PoolTimeoutError)
+    def format_database_error(error: Exception) -> ErrorResponse:
+        app.logger.error("database operation failed", exc_info=error)
         return {"code": "unavailable", "message": "the database is unavailable"}, 503

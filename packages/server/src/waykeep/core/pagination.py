@@ -2,16 +2,17 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import Any
+from datetime import datetime
+from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import BigInteger, Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from waykeep.core.database import db
 from waykeep.core.errors import InvalidInputError
-from waykeep.core.schemas import ApiSchema
+from waykeep.core.schemas import ApiSchema, Timestamp
 
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
@@ -48,11 +49,22 @@ def fetch_page[Row](
     return rows, urlsafe_b64encode(to_json(last_values)).decode()
 
 
+def get_cursor_value_type(column: InstrumentedAttribute[Any]) -> Any:
+    """Return the column's Python type, narrowed to the values that PostgreSQL accepts."""
+    value_type = column.type.python_type
+    if value_type is str:
+        return Annotated[str, Field(pattern=r"^[^\x00]*$")]
+    if value_type is int:
+        bit_count = 63 if isinstance(column.type, BigInteger) else 31
+        return Annotated[int, Field(ge=-(2**bit_count), lt=2**bit_count)]
+    return Timestamp if value_type is datetime else value_type
+
+
 def parse_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
     try:
         values = from_json(urlsafe_b64decode(cursor))
         return tuple(
-            TypeAdapter(column.type.python_type).validate_python(value)
+            TypeAdapter(get_cursor_value_type(column)).validate_python(value)
             for column, value in zip(sort_columns, values, strict=True)
         )
     except (ValueError, TypeError) as error:

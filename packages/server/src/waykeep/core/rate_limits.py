@@ -1,18 +1,69 @@
-"""Request rate limits, counted in Redis and in memory while Redis is unreachable."""
+"""Request rate limits.
 
-from collections.abc import Callable
+Every route has a general limit, counted in the process so that no safety write waits on Redis.
+A route can add a stricter one with `limiter`, which counts in Redis, and in memory while Redis
+is unreachable.
+"""
 
-from flask import Flask
+from collections import Counter
+from collections.abc import Callable, Hashable
+from uuid import UUID
+
+from apiflask import abort
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
+from waykeep.core.clock import get_current_time
 from waykeep.core.config import Settings, get_settings
 from waykeep.core.redis import REDIS_TIMEOUT_OPTIONS
 
-limiter = Limiter(get_remote_address)
+
+class RouteLimiter(Limiter):
+    """Uses Redis only in the routes that it decorates.
+
+    After an outage, Flask-Limiter's request hook pings Redis from every route.
+    """
+
+    def _check_request_limit(
+        self, callable_name: str | None = None, in_middleware: bool = True
+    ) -> None:
+        if not in_middleware:
+            super()._check_request_limit(callable_name, in_middleware)
 
 
-def configure_rate_limits(app: Flask, settings: Settings) -> None:
+limiter = RouteLimiter(get_remote_address)
+
+
+class GeneralRateLimit:
+    """Counts per route and minute, for each sign-in or, without one, each client address."""
+
+    def __init__(self, settings: Settings, read_session_id: Callable[[str], UUID | None]) -> None:
+        self.settings = settings
+        self.read_session_id = read_session_id
+        self.minute = 0.0
+        self.request_counts: Counter[Hashable] = Counter()
+
+    def check_request(self) -> None:
+        minute, second = divmod(get_current_time().timestamp(), 60)
+        if minute != self.minute:
+            self.minute = minute
+            self.request_counts.clear()
+
+        token = request.authorization.token if request.authorization else None
+        session_id = self.read_session_id(token) if token else None
+        key = (request.endpoint, session_id or get_remote_address())
+        factor = 1 if session_id else self.settings.address_rate_limit_factor
+        self.request_counts[key] += 1
+        if self.request_counts[key] > self.settings.requests_per_minute * factor:
+            abort(429, headers={"Retry-After": str(60 - int(second))})
+
+
+def configure_rate_limits(
+    app: Flask, settings: Settings, read_session_id: Callable[[str], UUID | None]
+) -> None:
+    """`read_session_id` returns the sign-in of a correctly signed token, without I/O."""
+    app.before_request(GeneralRateLimit(settings, read_session_id).check_request)
     app.config.update(
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS={

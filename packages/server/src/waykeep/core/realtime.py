@@ -1,6 +1,7 @@
 """The Socket.IO server, and publishing to its rooms from any process."""
 
 import logging
+import time
 from concurrent.futures import ThreadPoolExecutor
 from typing import Any, Protocol
 
@@ -12,6 +13,11 @@ from waykeep.core.config import Settings
 from waykeep.core.redis import REDIS_TIMEOUT_OPTIONS
 
 logger = logging.getLogger(__name__)
+
+# Older events are dropped, which bounds the backlog while Redis is unreachable.
+MAX_EVENT_AGE_SECONDS = 10
+# A client sends only its token.
+MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 class EventPublisher(Protocol):
@@ -35,7 +41,13 @@ class RedisEventPublisher:
         self.executor = ThreadPoolExecutor(max_workers=1)
 
     def publish_event(self, rooms: list[str], name: str, payload: dict[str, Any]) -> None:
-        self.executor.submit(self.manager.emit, name, payload, namespace="/", room=rooms)
+        expiry_seconds = time.monotonic() + MAX_EVENT_AGE_SECONDS
+
+        def emit_unless_expired() -> None:
+            if time.monotonic() < expiry_seconds:
+                self.manager.emit(name, payload, namespace="/", room=rooms)
+
+        self.executor.submit(emit_unless_expired)
 
     def disconnect_room(self, room: str) -> None:
         self.executor.submit(self.manager.close_room, room, namespace="/")
@@ -59,7 +71,14 @@ def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
         async_mode="gevent",
         transports=["websocket"],
         client_manager=DisconnectingRedisManager(
-            str(settings.redis_url), channel=get_channel_name(settings)
+            str(settings.redis_url),
+            channel=get_channel_name(settings),
+            logger=logger,
+            # Without it, an idle subscriber never notices that the Redis host is gone.
+            redis_options={"socket_keepalive": True},
         ),
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         cors_allowed_origins=[settings.public_origin, *settings.cors_origins],
     )

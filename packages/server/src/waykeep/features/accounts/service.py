@@ -37,12 +37,17 @@ def get_token_key() -> jwt.Key:
     return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def find_auth_session(token: str) -> AuthSession | None:
+def read_session_id(token: str) -> UUID | None:
+    """Verify the token's signature. The sign-in may have been revoked since."""
     try:
-        claims = jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])
+        return UUID(jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])["sid"])
     except jwt.InvalidTokenError:
         return None
-    return db.session.get(AuthSession, UUID(claims["sid"]))
+
+
+def find_auth_session(token: str) -> AuthSession | None:
+    session_id = read_session_id(token)
+    return db.session.get(AuthSession, session_id) if session_id else None
 
 
 def sign_out(auth_session: AuthSession) -> None:
