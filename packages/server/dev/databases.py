@@ -39,10 +39,10 @@ def drop_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of an empty database on the server of DATABASE_URL."""
+def create_temporary_database(server_url: str | None = None) -> Iterator[str]:
+    """Yield the URL of an empty database on `server_url`, by default that of DATABASE_URL."""
     name = f"waykeep_temporary_{uuid4().hex[:12]}"
-    database_url = replace_database_name(str(DevSettings().database_url), name)
+    database_url = replace_database_name(server_url or str(DevSettings().database_url), name)
     create_database_if_missing(database_url)
     try:
         yield database_url

@@ -1,13 +1,10 @@
 """The production commands, run on loopback for benchmarks and process-level tests."""
 
 import os
-import signal
-import socket
 import subprocess
 import sys
-import time
-from collections.abc import Callable, Iterator
-from contextlib import ExitStack, contextmanager, suppress
+from collections.abc import Iterator
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 from secrets import token_hex
@@ -15,13 +12,13 @@ from tempfile import TemporaryDirectory
 
 import flask_migrate
 import requests
-from aiosmtpd.controller import Controller
 from flask import Flask
+from redis import Redis
 
 from dev.databases import create_temporary_database
-from dev.fakes.gateways import SentMessage
-from dev.inbox import SmtpSink
+from dev.processes import find_free_port, is_port_open, kill_process_group, wait_until
 from dev.settings import DevSettings
+from dev.smtp_server import SmtpServer, run_smtp_server
 from waykeep.app import create_app
 from waykeep.core.config import Settings
 from waykeep.core.database import db
@@ -29,29 +26,10 @@ from waykeep.dependencies import create_production_dependencies
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return int(server.getsockname()[1])
-
-
-def is_port_open(port: int) -> bool:
-    with socket.socket() as client:
-        return client.connect_ex(("127.0.0.1", port)) == 0
-
-
-def wait_until(predicate: Callable[[], object], timeout_seconds: float = 60) -> None:
-    deadline = time.monotonic() + timeout_seconds
-    while not predicate():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"{predicate} is false after timeout_seconds={timeout_seconds}")
-        time.sleep(0.02)
-
-
-def kill_process_group(process: subprocess.Popen[bytes]) -> None:
-    with suppress(ProcessLookupError):
-        os.killpg(process.pid, signal.SIGKILL)
-    process.wait()
+# The commands of docs/deployment.md.
+API_COMMAND = ["gunicorn", "wsgi:app"]
+WORKER_COMMAND = ["celery", "--quiet", "--app", "worker", "worker"]
+BEAT_COMMAND = ["celery", "--quiet", "--app", "worker", "beat"]
 
 
 @dataclass
@@ -60,7 +38,7 @@ class Deployment:
 
     environment: dict[str, str]
     app: Flask
-    emails: list[SentMessage]
+    smtp_server: SmtpServer
     log_path: Path
     processes: list[subprocess.Popen[bytes]] = field(default_factory=list)
 
@@ -77,29 +55,47 @@ class Deployment:
         self.processes.append(process)
         return process
 
-    def start_api(self) -> str:
+    def start_api(self, command: list[str] = API_COMMAND) -> str:
         """Return the base URL of a new API process, once it answers."""
         port = find_free_port()
-        self.start_process("gunicorn", "--bind", f"127.0.0.1:{port}", "wsgi:app")
-        wait_until(lambda: is_port_open(port))
+        process = self.start_process(*command, "--bind", f"127.0.0.1:{port}")
+        wait_until(lambda: is_port_open(port) or process.poll() is not None)
         url = f"http://127.0.0.1:{port}"
-        requests.get(f"{url}/api/region", timeout=60)
+        try:
+            requests.get(f"{url}/api/region", timeout=120)
+        except requests.ConnectionError as error:
+            raise RuntimeError(f"the API did not start:\n{self.read_log()}") from error
         return url
+
+    def start_worker(self) -> subprocess.Popen[bytes]:
+        return self.start_process(*WORKER_COMMAND)
+
+    def start_beat(self) -> subprocess.Popen[bytes]:
+        return self.start_process(*BEAT_COMMAND)
+
+    def wait_for_workers(self, worker_count: int) -> None:
+        wait_until(lambda: self.read_log().count(" ready.") >= worker_count)
+
+    def read_log(self) -> str:
+        return self.log_path.read_text()
 
     def stop_processes(self) -> None:
         for process in self.processes:
             kill_process_group(process)
 
 
+def delete_redis_keys(settings: Settings) -> None:
+    with Redis.from_url(str(settings.redis_url), socket_timeout=10) as client:
+        for key in client.scan_iter(f"{settings.redis_key_prefix}:*", count=1000):
+            client.delete(key)
+
+
 @contextmanager
 def create_deployment(**environment_overrides: str) -> Iterator[Deployment]:
-    """Yield a migrated temporary database and an SMTP sink, inside an app context."""
+    """Yield a migrated temporary database and an SMTP server, inside an app context."""
     with ExitStack() as stack:
         data_directory = stack.enter_context(TemporaryDirectory())
-        emails: list[SentMessage] = []
-        smtp_server = Controller(SmtpSink(emails), hostname="127.0.0.1", port=find_free_port())
-        smtp_server.start()
-        stack.callback(smtp_server.stop)
+        smtp_server = stack.enter_context(run_smtp_server())
         environment = {
             "SECRET_KEY": token_hex(32),
             "REDIS_URL": str(DevSettings().redis_url),
@@ -110,18 +106,25 @@ def create_deployment(**environment_overrides: str) -> Iterator[Deployment]:
             "MAIL_PORT": str(smtp_server.port),
             "MAIL_SECURITY": "none",
             "MAIL_SENDER": "alerts@waykeep.example",
+            "REQUESTS_PER_MINUTE": "1000000",
             "ADDRESS_RATE_LIMIT_FACTOR": "1000",
+            # Real gateway settings in the caller's environment must not reach these processes.
+            **dict.fromkeys(["MAIL_USERNAME", "MAIL_PASSWORD"], ""),
+            **dict.fromkeys(["SMPP_HOST", "SMPP_SYSTEM_ID", "SMPP_PASSWORD"], ""),
             **environment_overrides,
         }
         if "DATABASE_URL" not in environment:
             environment["DATABASE_URL"] = stack.enter_context(create_temporary_database())
         settings = Settings.model_validate(
-            {key.lower(): value for key, value in environment.items()}
+            {key.lower(): value or None for key, value in environment.items()}
         )
+        stack.callback(delete_redis_keys, settings)
         app = create_app(settings, create_production_dependencies(settings))
         stack.enter_context(app.app_context())
         stack.callback(db.engine.dispose)
         flask_migrate.upgrade()
-        deployment = Deployment(environment, app, emails, Path(data_directory) / "processes.log")
+        log_path = Path(data_directory) / "processes.log"
+        log_path.touch()
+        deployment = Deployment(environment, app, smtp_server, log_path)
         stack.callback(deployment.stop_processes)
         yield deployment

@@ -1,0 +1,57 @@
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import requests
+
+from tests.factories.accounts import UserFactory
+from waykeep.features.accounts.service import create_session_token
+
+LOCATION = {"lat": 43.738418, "lng": 7.424616}
+
+
+class ApiUser:
+    """A new, signed-in account that calls one API process over HTTP."""
+
+    def __init__(self, api_url):
+        self.api_url = api_url
+        user = UserFactory()
+        self.email = user.email
+        self.token = create_session_token(user)
+
+    def send_request(self, method, path, body=None):
+        response = requests.request(
+            method,
+            f"{self.api_url}/api{path}",
+            json=body,
+            headers={"Authorization": f"Bearer {self.token}"},
+            timeout=60,
+        )
+        assert response.ok, response.text
+        return response.json() if response.content else None
+
+    def add_contact(self, **fields):
+        body = {"name": "Ana", "email": f"{uuid4().hex}@example.com", **fields}
+        return self.send_request("POST", "/contacts", body)
+
+    def raise_panic(self):
+        return self.send_request("POST", "/panic-alerts", LOCATION)
+
+    def start_overdue_trip(self):
+        current_time = datetime.now(UTC)
+        body = {
+            "origin": {"name": "Port", **LOCATION},
+            "destination": {"name": "Larvotto", "lat": 43.7459, "lng": 7.4342},
+            "mode": "drive",
+            "departAt": (current_time - timedelta(hours=1)).isoformat(),
+            "expectedArriveAt": (current_time - timedelta(minutes=30)).isoformat(),
+        }
+        trip = self.send_request("POST", "/trips", body)
+        return self.send_request("POST", f"/trips/{trip['id']}/start")
+
+    def post_location(self):
+        point = {**LOCATION, "at": datetime.now(UTC).isoformat()}
+        return self.send_request("POST", "/location-points", {"points": [point]})
+
+    def list_delivery_states(self, alert, channel="email"):
+        deliveries = self.send_request("GET", f"/panic-alerts/{alert['id']}")["deliveries"]
+        return [delivery["state"] for delivery in deliveries if delivery["channel"] == channel]
