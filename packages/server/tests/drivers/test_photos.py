@@ -31,6 +31,20 @@ def test_rotated_photo_is_stored_upright(driver_client):
     assert Image.open(BytesIO(upload_and_download(driver_client, photo))).size == (48, 64)
 
 
+@pytest.mark.parametrize(
+    ("valid_hex", "malformed_hex"),
+    [("010f 0002", "011a 0002"), ("0112 0003 00000001", "0112 0003 00000000")],
+    ids=["text as resolution", "orientation without a value"],
+)
+def test_photo_with_a_malformed_exif_tag_is_accepted(driver_client, valid_hex, malformed_hex):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_CLOCKWISE_ORIENTATION
+    exif[ExifTags.Base.Make] = "Phone"
+    malformed_exif = exif.tobytes().replace(bytes.fromhex(valid_hex), bytes.fromhex(malformed_hex))
+
+    assert upload_photo(driver_client, encode_image(exif=malformed_exif)).status_code == 200
+
+
 def test_metadata_is_removed(driver_client):
     exif = Image.Exif()
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSMapDatum] = "private"

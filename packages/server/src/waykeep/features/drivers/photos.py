@@ -5,7 +5,8 @@ from typing import IO
 from uuid import uuid4
 
 from gevent.threadpool import ThreadPoolExecutor
-from PIL import Image, ImageOps
+from gevent.util import wrap_errors
+from PIL import ExifTags, Image, ImageOps
 
 from waykeep.core.database import db
 from waykeep.core.errors import InvalidInputError
@@ -23,9 +24,7 @@ JPEG_QUALITY = 85
 
 
 def replace_photo(user: User, upload: IO[bytes]) -> None:
-    # A native thread keeps the event loop, and with it panic requests, running meanwhile.
-    with ThreadPoolExecutor(max_workers=1) as executor:
-        jpeg_data = executor.submit(encode_photo, upload).result()
+    jpeg_data = encode_photo_in_thread(upload)
     driver = lock_own_profile(user)
     discard_photo(driver)
     # A new id gives a new URL, so clients can cache each photo indefinitely.
@@ -44,6 +43,16 @@ def remove_photo(user: User) -> None:
     db.session.commit()
 
 
+def encode_photo_in_thread(upload: IO[bytes]) -> bytes:
+    """Use a native thread, so that the event loop keeps serving panic requests meanwhile."""
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        # The error is passed as a value, because gevent logs each exception that ends a task.
+        result = executor.submit(wrap_errors((InvalidInputError,), encode_photo), upload).result()
+    if isinstance(result, InvalidInputError):
+        raise result
+    return bytes(result)
+
+
 def encode_photo(upload: IO[bytes]) -> bytes:
     """Return an upright JPEG that fits `OUTPUT_SIZE` and has none of the upload's metadata."""
     try:
@@ -54,11 +63,8 @@ def encode_photo(upload: IO[bytes]) -> bytes:
         raise InvalidInputError(
             "photo_invalid", "photo is not a complete JPEG, PNG or WebP image", field="photo"
         ) from error
-    # A new image has no metadata, and gives transparent pixels a background.
-    result = Image.new("RGB", image.size, "white")
-    result.paste(image, mask=image)
     output = BytesIO()
-    result.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()
 
 
@@ -67,10 +73,23 @@ def decode_photo(upload: IO[bytes]) -> Image.Image:
         validate_pixel_count(image, MAX_PIXEL_COUNT)
         image.draft("RGB", OUTPUT_SIZE)
         validate_pixel_count(image, MAX_DECODED_PIXEL_COUNT)
-        ImageOps.exif_transpose(image, in_place=True)
-        result = image.convert("RGBA")
-    result.thumbnail(OUTPUT_SIZE)
-    return result
+        pixels = image.convert("RGBA")
+        orientation = read_orientation(image)
+    pixels.thumbnail(OUTPUT_SIZE)
+    # A new image has no metadata, and gives transparent pixels a background.
+    result = Image.new("RGB", pixels.size, "white")
+    result.paste(pixels, mask=pixels)
+    # exif_transpose rewrites every EXIF tag and fails on a malformed one, so it gets only this.
+    result.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(result)
+
+
+def read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except IndexError:
+        # Pillow raises this for a tag that has no values.
+        return None
 
 
 def validate_pixel_count(image: Image.Image, max_pixel_count: int) -> None:
