@@ -33,8 +33,8 @@ def test_another_account_sees_a_reported_hazard(client, user_client):
             "confirmations": 1,
             "goneVotes": 0,
             "status": "active",
-            "createdAt": "2027-03-15T12:00:00Z",
-            "lastConfirmedAt": "2027-03-15T12:00:00Z",
+            "createdAt": "2027-03-15T12:00:00+00:00",
+            "lastConfirmedAt": "2027-03-15T12:00:00+00:00",
         }
     ]
 

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories.hazards import MONACO_BBOX, ORIGIN, HazardFactory, build_position
 from waykeep.features.hazards import search
+from waykeep.features.hazards.schemas import HazardPage
 
 NORTHWARD_PATH = [build_position(north_meters=meters) for meters in range(0, 2001, 50)]
 
@@ -49,6 +50,15 @@ def test_box_may_cross_the_antimeridian(user_client, bbox, expected_longitudes):
 )
 def test_malformed_box_is_refused(user_client, bbox):
     assert user_client.get(f"/api/hazards?bbox={bbox}").json["fields"].keys() == {"bbox"}
+
+
+@pytest.mark.parametrize("hazard_count", [0, 2])
+def test_box_page_has_its_declared_schema(user_client, hazard_count):
+    HazardFactory.create_batch(hazard_count)
+
+    page = user_client.get(f"/api/hazards?bbox={MONACO_BBOX}").json
+
+    assert len(HazardPage.model_validate(page, by_name=False, extra="forbid").items) == hazard_count
 
 
 def test_crowded_box_counts_its_active_hazards_in_clusters(user_client, monkeypatch):

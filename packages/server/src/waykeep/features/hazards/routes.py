@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 from flask_limiter import RateLimitExceeded
 
 from waykeep.core.pagination import PageQuery
@@ -32,8 +33,9 @@ blueprint.register_error_handler(RateLimitExceeded, format_limit_error)
 @blueprint.auth_required(token_auth)
 @blueprint.input(BoundingBoxQuery, location="query")
 @blueprint.output(HazardPage)
-def list_hazards(query_data: BoundingBoxQuery) -> HazardPage:
-    return search.list_hazards_in_box(query_data.bounding_box)
+def list_hazards(query_data: BoundingBoxQuery) -> Response:
+    page_json = search.fetch_box_page_json(query_data.bounding_box)
+    return Response(page_json, mimetype="application/json")
 
 
 @blueprint.get("/hazards/nearby")

@@ -3,7 +3,7 @@
 import math
 from collections.abc import Sequence
 
-from sqlalchemy import Select, func, literal, select
+from sqlalchemy import Select, Text, cast, func, literal, select
 
 from waykeep.core.database import db
 from waykeep.core.geometry import build_point
@@ -31,28 +31,44 @@ MAX_CLUSTER_CELLS_PER_SIDE = 16
 MIN_CLUSTER_CELL_DEGREES = 1e-6
 ROUTE_CORRIDOR_METERS = 20
 
+# The fields of HazardResponse under their JSON names. Rows load faster than ORM instances.
+ACTIVE_HAZARD_COLUMNS = [
+    literal(HazardStatus.ACTIVE.value).label("status"),
+    *(
+        getattr(Hazard, name).label(field.alias)
+        for name, field in HazardResponse.model_fields.items()
+        if name != "status"
+    ),
+]
+
 
 def select_active_hazards() -> Select[*tuple[object, ...]]:
-    """Select the fields of HazardResponse, which is faster than loading ORM instances."""
-    stored_fields = HazardResponse.model_fields.keys() - {"status"}
-    return select(
-        *(getattr(Hazard, name) for name in sorted(stored_fields)),
-        literal(HazardStatus.ACTIVE.value).label("status"),
-    ).where(build_active_condition())
+    return select(*ACTIVE_HAZARD_COLUMNS).where(build_active_condition())
 
 
 def fetch_hazards(statement: Select[*tuple[object, ...]]) -> list[HazardResponse]:
     return [HazardResponse(**row) for row in db.session.execute(statement).mappings()]
 
 
-def list_hazards_in_box(box: BoundingBox) -> HazardPage:
-    """Return the box's hazards, or their counts per grid cell if there are too many."""
-    hazards = fetch_hazards(
-        select_active_hazards().where(box.build_condition(Hazard)).limit(MAX_BOX_HAZARD_COUNT + 1)
+def fetch_box_page_json(box: BoundingBox) -> str:
+    """Return a HazardPage with the box's hazards, or with their clusters if there are too many.
+
+    Every movement of the map makes this request, so PostgreSQL serializes the hazards: doing it
+    in Python takes several times as long as the query.
+    """
+    hazards = (
+        select_active_hazards()
+        .where(box.build_condition(Hazard))
+        .limit(MAX_BOX_HAZARD_COUNT + 1)
+        .subquery()
     )
-    if len(hazards) <= MAX_BOX_HAZARD_COUNT:
-        return HazardPage(items=hazards, clusters=[], next_cursor=None)
-    return HazardPage(items=[], clusters=list_clusters(box), next_cursor=None)
+    hazard_count, items_json = db.session.execute(
+        select(func.count(), cast(func.json_agg(hazards.table_valued()), Text))
+    ).one()
+    if hazard_count <= MAX_BOX_HAZARD_COUNT:
+        return f'{{"items":{items_json or "[]"},"clusters":[],"nextCursor":null}}'
+    page = HazardPage(items=[], clusters=list_clusters(box), next_cursor=None)
+    return page.model_dump_json(by_alias=True)
 
 
 def list_clusters(box: BoundingBox) -> list[HazardClusterResponse]:
