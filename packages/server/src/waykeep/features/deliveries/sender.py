@@ -23,7 +23,6 @@ def send_due_deliveries(channels: Iterable[Channel] = Channel, panic_only: bool 
     for channel in channels:
         with closing(TRANSPORT_CLASSES[channel]()) as transport:
             while delivery := leases.lease_next_delivery(channel, panic_only):
-                db.session.commit()
                 process_delivery(delivery, transport)
                 db.session.commit()
                 # The next delivery must see the current state of its event and contact.
@@ -37,7 +36,7 @@ def process_delivery(delivery: Delivery, transport: Transport) -> None:
             leases.record_unavailability(delivery, reason)
             return
         message = build_message(delivery)
-        # Returns the connection to the pool while the gateway is called.
+        # Stores the lease, and returns the connection to the pool while the gateway is called.
         db.session.commit()
         transport.send_message(delivery, message)
     except GatewayError as error:
@@ -50,9 +49,12 @@ def process_delivery(delivery: Delivery, transport: Transport) -> None:
     except Exception as error:
         # One delivery that cannot be processed must not stop those behind it.
         logger.error("delivery_id=%s failed with %s", delivery.id, type(error).__name__)
+        db.session.rollback()
         leases.record_failure(delivery, FailureReason.OUTAGE)
     else:
         if leases.record_success(delivery) and delivery.channel is Channel.SMS:
+            # Counting locks the user's row, which a concurrent account deletion locks first.
+            db.session.commit()
             count_sms(delivery.event.user_id)
 
 
