@@ -12,6 +12,7 @@ from dev.fakes.clock import FakeClock
 from dev.fakes.events import FakeEventPublisher
 from dev.fakes.gateways import FakeEmailGateway, FakePushGateway, FakeSmsGateway
 from dev.fakes.routing import FakeRoutingService
+from dev.fakes.tasks import FakeTaskDispatcher
 from dev.settings import DevSettings
 from tests.api_client import ApiClient
 from tests.factories.accounts import UserFactory
@@ -60,6 +61,7 @@ def dependencies(clock):
 @pytest.fixture
 def app(settings, dependencies):
     app = create_app(settings, dependencies)
+    app.extensions["task_dispatcher"] = FakeTaskDispatcher()
     app.testing = True
     app.test_client_class = ApiClient
     with app.app_context():
