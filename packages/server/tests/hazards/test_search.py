@@ -86,6 +86,12 @@ def test_nearby_lists_hazards_within_the_radius_nearest_first(user_client):
     assert get_ids(result["hazards"]) == [str(near_hazard.id), str(far_hazard.id)]
 
 
+def test_nearby_works_on_the_antimeridian(user_client):
+    HazardFactory.create_batch(3, lat=0, lng=180)
+
+    assert len(user_client.get("/api/hazards/nearby?lat=0&lng=-180").json["hazards"]) == 3
+
+
 def test_nearby_reduces_its_radius_to_what_is_complete(user_client, monkeypatch):
     monkeypatch.setattr(search, "MAX_NEARBY_HAZARD_COUNT", 2)
     for north_meters in (100, 200, 300.5):

@@ -10,7 +10,9 @@ from sqlalchemy import ARRAY, ColumnElement, Subquery, Text, cast, func, or_, se
 from waykeep.core.geometry import WGS84_SRID
 from waykeep.features.hazards.models import LocationColumns
 
+# Python and PostGIS measure on the same sphere.
 METERS_PER_DEGREE = 111_195
+USE_SPHEROID = False
 # A short section has a small bounding box, which makes the spatial index selective.
 SEGMENTS_PER_SECTION = 16
 
@@ -88,5 +90,4 @@ def build_path_sections(path: Sequence[Position]) -> Subquery:
 def build_distance_condition(
     geography: Any, other_geography: Any, distance_meters: float | ColumnElement[float]
 ) -> ColumnElement[bool]:
-    use_spheroid = False
-    return func.ST_DWithin(geography, other_geography, distance_meters, use_spheroid)
+    return func.ST_DWithin(geography, other_geography, distance_meters, USE_SPHEROID)

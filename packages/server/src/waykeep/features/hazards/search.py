@@ -9,6 +9,7 @@ from waykeep.core.database import db
 from waykeep.core.geometry import build_point
 from waykeep.features.hazards import hotspots
 from waykeep.features.hazards.areas import (
+    USE_SPHEROID,
     BoundingBox,
     Position,
     build_distance_condition,
@@ -90,7 +91,8 @@ def list_hazards_near(center: Position, radius_meters: int) -> NearbyHazardsResp
     hazards = fetch_hazards(
         select_active_hazards()
         .where(build_distance_condition(Hazard.geography, point, radius_meters))
-        .order_by(Hazard.geography.op("<->")(point))
+        # Not the <-> operator, whose index scan can fail with "tuples in wrong order".
+        .order_by(func.ST_Distance(Hazard.geography, point, USE_SPHEROID))
         .limit(MAX_NEARBY_HAZARD_COUNT + 1)
     )
     if len(hazards) > MAX_NEARBY_HAZARD_COUNT:
