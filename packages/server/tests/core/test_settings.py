@@ -28,6 +28,16 @@ def load_with(monkeypatch):
     return load_with_variables
 
 
+@pytest.fixture
+def get_error_with(load_with, capsys):
+    def get_error_with_variables(**variables):
+        with pytest.raises(SystemExit):
+            load_with(**variables)
+        return capsys.readouterr().err
+
+    return get_error_with_variables
+
+
 @pytest.mark.parametrize("text", ["377,33", "377, +33", " +377 +33 ", "377; 33,", "00377, 0033"])
 def test_country_codes_are_read_as_typed(load_with, text):
     assert load_with(SMS_COUNTRY_CODES=text).sms_country_codes == [377, 33]
@@ -44,9 +54,8 @@ def test_sender_number_is_read_as_typed(load_with):
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
-def test_missing_variable_is_named(load_with, name):
-    with pytest.raises(SystemExit, match=f"{name}: is not set"):
-        load_with(**{name: ""})
+def test_missing_variable_is_named(get_error_with, name):
+    assert f"{name}: is not set" in get_error_with(**{name: ""})
 
 
 @pytest.mark.parametrize(
@@ -67,16 +76,12 @@ def test_missing_variable_is_named(load_with, name):
         ("CORS_ORIGINS", "example.com"),
     ],
 )
-def test_invalid_variable_is_named(load_with, name, value):
-    with pytest.raises(SystemExit, match=name):
-        load_with(**{name: value})
+def test_invalid_variable_is_named(get_error_with, name, value):
+    assert name in get_error_with(**{name: value})
 
 
-def test_error_omits_the_invalid_value(load_with):
-    with pytest.raises(SystemExit) as exit_info:
-        load_with(DATABASE_URL="mysql://waykeep:hunter2@localhost/waykeep")
-
-    assert "hunter2" not in str(exit_info.value)
+def test_error_omits_the_invalid_value(get_error_with):
+    assert "hunter2" not in get_error_with(DATABASE_URL="mysql://waykeep:hunter2@localhost/db")
 
 
 def test_example_file_lists_every_setting():

@@ -1,6 +1,7 @@
 """Server settings, read from the environment and validated at start."""
 
 import re
+import sys
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
@@ -25,6 +26,8 @@ MailSecurity = Literal["starttls", "tls", "none"]
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+# Gunicorn stops when a worker exits with this status, and restarts it after any other.
+BOOT_ERROR_EXIT_STATUS = 3
 
 
 def split_list(value: object) -> object:
@@ -150,7 +153,8 @@ def load_settings[SettingsType: Settings](settings_class: type[SettingsType]) ->
             variable = "".join(f"{name}: ".upper() for name in detail["loc"][:1])
             reason = "is not set" if detail["type"] == "missing" else detail["msg"]
             lines.append(f"  {variable}{reason.removeprefix('Value error, ')}")
-        raise SystemExit("\n".join(lines)) from None
+        print(*lines, sep="\n", file=sys.stderr)
+        raise SystemExit(BOOT_ERROR_EXIT_STATUS) from None
 
 
 def get_settings() -> Settings:
