@@ -55,6 +55,16 @@ class Deployment:
         self.processes.append(process)
         return process
 
+    def run_command(self, command: list[str], **overrides: str) -> subprocess.CompletedProcess[str]:
+        return subprocess.run(
+            [sys.executable, "-m", *command],
+            cwd=SERVER_DIRECTORY,
+            env={**os.environ, **self.environment, **overrides},
+            capture_output=True,
+            text=True,
+            timeout=300,
+        )
+
     def start_api(self, command: list[str] = API_COMMAND) -> str:
         """Return the base URL of a new API process, once it answers."""
         port = find_free_port()

@@ -19,12 +19,14 @@ def is_port_open(port: int) -> bool:
         return client.connect_ex(("127.0.0.1", port)) == 0
 
 
-def wait_until(predicate: Callable[[], object], timeout_seconds: float = 90) -> None:
+def wait_until[Result](predicate: Callable[[], Result], timeout_seconds: float = 90) -> Result:
+    """Return the first truthy result of `predicate`."""
     deadline = time.monotonic() + timeout_seconds
-    while not predicate():
+    while not (result := predicate()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"{predicate} is false after timeout_seconds={timeout_seconds}")
         time.sleep(0.05)
+    return result
 
 
 def kill_process_group(process: subprocess.Popen[bytes]) -> None:

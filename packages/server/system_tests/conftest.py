@@ -6,6 +6,8 @@ import pytest
 
 from dev.deployment import Deployment, create_deployment
 from dev.smpp_server import SmppServer, run_smpp_server
+from system_tests.api_user import ApiUser
+from system_tests.process_log import print_log
 
 
 @dataclass
@@ -16,7 +18,7 @@ class Cluster:
     second_api_url: str
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="session")
 def cluster():
     with run_smpp_server("accept") as smpp_server:
         variables = {name.upper(): value for name, value in smpp_server.get_settings().items()}
@@ -27,3 +29,9 @@ def cluster():
             api_urls = [deployment.start_api(), deployment.start_api()]
             deployment.wait_for_workers(2)
             yield Cluster(deployment, smpp_server, *api_urls)
+
+
+@pytest.fixture
+def user(cluster):
+    with print_log(cluster.deployment):
+        yield ApiUser(cluster.first_api_url)

@@ -1,12 +1,7 @@
 import pytest
 
 from dev.socket_client import DISCONNECT, SocketClient
-from system_tests.api_user import ApiUser
-
-
-@pytest.fixture
-def user(cluster):
-    return ApiUser(cluster.first_api_url)
+from system_tests.api_user import ApiUser, skip_answer_timeout
 
 
 @pytest.mark.parametrize("credentials", [{}, {"token": "invalid"}, {"token": 1}, []])
@@ -27,3 +22,36 @@ def test_revocation_disconnects_a_socket_on_another_process(cluster, user, path)
     user.send_request("DELETE", path)
 
     assert socket.receive_packet() == DISCONNECT
+
+
+def test_location_reaches_a_watcher_on_another_process(cluster, user):
+    watcher = ApiUser(cluster.second_api_url)
+    share = user.start_share(user.add_contact(email=watcher.email))
+    socket = SocketClient(cluster.second_api_url, {"token": watcher.token})
+
+    user.post_location()
+
+    assert socket.receive_event("locationPoints")["eventId"] == share["id"]
+
+
+def test_location_does_not_reach_a_stranger(cluster, user):
+    stranger = ApiUser(cluster.first_api_url)
+    user.start_share(user.add_contact())
+    socket = SocketClient(cluster.second_api_url, {"token": stranger.token})
+
+    user.post_location()
+    # One process publishes in order, so the disconnection follows any location event.
+    stranger.send_request("DELETE", "/auth/sessions/current")
+
+    assert socket.receive_packet() == DISCONNECT
+
+
+def test_event_of_a_worker_reaches_a_socket(cluster, user):
+    watcher = ApiUser(cluster.second_api_url)
+    user.add_contact(email=watcher.email)
+    trip = user.start_overdue_trip()
+    socket = SocketClient(cluster.second_api_url, {"token": watcher.token})
+
+    skip_answer_timeout(user, trip)
+
+    assert socket.receive_event("resourceChanged") == {"resource": "watches"}
