@@ -3,7 +3,7 @@ import math
 import factory
 
 from tests.factories.base import ModelFactory
-from waykeep.features.hazards.areas import METERS_PER_DEGREE
+from waykeep.core.distance import METERS_PER_DEGREE
 from waykeep.features.hazards.hotspot_cells import list_cell_ids
 from waykeep.features.hazards.models import (
     Hazard,

@@ -3,37 +3,22 @@
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Protocol
+from typing import Any
 
 from sqlalchemy import ARRAY, ColumnElement, Subquery, Text, cast, func, or_, select
 
+from waykeep.core.distance import METERS_PER_DEGREE, Position
 from waykeep.core.geometry import WGS84_SRID
 from waykeep.features.hazards.models import LocationColumns
 
-# Python and PostGIS measure on the same sphere.
-METERS_PER_DEGREE = 111_195
+# PostGIS then measures on a sphere, as calculate_distance_meters does.
 USE_SPHEROID = False
 # A short section has a small bounding box, which makes the spatial index selective.
 SEGMENTS_PER_SECTION = 16
 
 
-class Position(Protocol):
-    @property
-    def lat(self) -> float: ...
-
-    @property
-    def lng(self) -> float: ...
-
-
 def wrap_longitude(lng: float) -> float:
     return lng if -180 <= lng <= 180 else (lng + 180) % 360 - 180
-
-
-def estimate_distance_meters(start: Position, end: Position) -> float:
-    """Use the equirectangular approximation, which holds over tens of kilometers."""
-    lng_scale = math.cos(math.radians((start.lat + end.lat) / 2))
-    lng_difference = wrap_longitude(end.lng - start.lng)
-    return METERS_PER_DEGREE * math.hypot(end.lat - start.lat, lng_difference * lng_scale)
 
 
 @dataclass(frozen=True)

@@ -7,12 +7,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from waykeep.core.distance import METERS_PER_DEGREE, calculate_distance_meters
 from waykeep.core.geometry import Coordinates
-from waykeep.features.hazards.areas import (
-    METERS_PER_DEGREE,
-    estimate_distance_meters,
-    wrap_longitude,
-)
+from waykeep.features.hazards.areas import wrap_longitude
 from waykeep.features.hazards.schemas import HotspotResponse
 
 CELL_SIZE_METERS = 250
@@ -83,7 +80,7 @@ def merge_cells(crashes_by_cell_id: Mapping[int, set[Crash]]) -> list[HotspotRes
 
 def build_hotspot(hotspot_id: UUID, cell_id: int, crashes: set[Crash]) -> HotspotResponse:
     center = get_center(crashes)
-    extent_meters = max(estimate_distance_meters(center, crash) for crash in crashes)
+    extent_meters = max(calculate_distance_meters(center, crash) for crash in crashes)
     return HotspotResponse(
         id=hotspot_id,
         cell_id=str(cell_id),

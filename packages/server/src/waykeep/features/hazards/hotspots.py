@@ -7,12 +7,11 @@ from sqlalchemy import ARRAY, ColumnElement, Double, Uuid, cast, func, select
 
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import db
+from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.features.hazards.areas import (
     BoundingBox,
-    Position,
     build_distance_condition,
     build_path_sections,
-    estimate_distance_meters,
 )
 from waykeep.features.hazards.hotspot_cells import Crash, merge_cells
 from waykeep.features.hazards.models import Hazard, HazardReport
@@ -36,7 +35,7 @@ def list_hotspots_near(center: Position, radius_meters: float) -> list[HotspotRe
     return [
         hotspot
         for hotspot in list_hotspots_in_box(box)
-        if estimate_distance_meters(center, hotspot) <= radius_meters + hotspot.radius_meters
+        if calculate_distance_meters(center, hotspot) <= radius_meters + hotspot.radius_meters
     ]
 
 

@@ -5,11 +5,12 @@ import math
 from sqlalchemy import exists, func, select
 
 from waykeep.core.database import db
+from waykeep.core.distance import METERS_PER_DEGREE
 from waykeep.core.errors import ConflictError
 from waykeep.core.geometry import build_point
 from waykeep.core.locks import acquire_lock
 from waykeep.features.accounts.models import User
-from waykeep.features.hazards.areas import METERS_PER_DEGREE, build_distance_condition
+from waykeep.features.hazards.areas import build_distance_condition
 from waykeep.features.hazards.hotspot_cells import list_cell_ids
 from waykeep.features.hazards.models import (
     Hazard,

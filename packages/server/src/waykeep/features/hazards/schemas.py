@@ -5,10 +5,11 @@ from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
 from waykeep.core.pagination import Page
 from waykeep.core.schemas import ApiSchema
-from waykeep.features.hazards.areas import BoundingBox, estimate_distance_meters
+from waykeep.features.hazards.areas import BoundingBox
 from waykeep.features.hazards.models import HazardSource, HazardStatus, HazardType, VoteKind
 
 MAX_NOTE_LENGTH = 280
@@ -36,7 +37,7 @@ def validate_bounding_box(text: str) -> str:
 
 
 def validate_path_length(path: list[Coordinates]) -> list[Coordinates]:
-    length_meters = sum(estimate_distance_meters(start, end) for start, end in pairwise(path))
+    length_meters = sum(calculate_distance_meters(start, end) for start, end in pairwise(path))
     if length_meters > MAX_PATH_LENGTH_METERS:
         raise ValueError(f"path is longer than {MAX_PATH_LENGTH_METERS} meters")
     return path

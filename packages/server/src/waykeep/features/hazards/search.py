@@ -6,15 +6,14 @@ from collections.abc import Sequence
 from sqlalchemy import Select, Text, cast, func, literal, select
 
 from waykeep.core.database import db
+from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.core.geometry import build_point
 from waykeep.features.hazards import hotspots
 from waykeep.features.hazards.areas import (
     USE_SPHEROID,
     BoundingBox,
-    Position,
     build_distance_condition,
     build_path_sections,
-    estimate_distance_meters,
 )
 from waykeep.features.hazards.models import Hazard, HazardStatus, build_active_condition
 from waykeep.features.hazards.schemas import (
@@ -97,7 +96,7 @@ def list_hazards_near(center: Position, radius_meters: int) -> NearbyHazardsResp
     )
     if len(hazards) > MAX_NEARBY_HAZARD_COUNT:
         first_omitted_hazard = hazards.pop()
-        radius_meters = math.floor(estimate_distance_meters(center, first_omitted_hazard))
+        radius_meters = math.floor(calculate_distance_meters(center, first_omitted_hazard))
     return NearbyHazardsResponse(
         hazards=hazards,
         hotspots=hotspots.list_hotspots_near(center, radius_meters),
