@@ -1,0 +1,12 @@
+import type { HttpClient } from './httpClient';
+import type { Schemas } from './types';
+
+export type Activity = Schemas['ActivityResponse'];
+
+/** The user's open panic alert, trip and share, and who can see them. */
+export function getActivityQuery(http: HttpClient) {
+  return {
+    queryKey: ['activity'],
+    queryFn: async (): Promise<Activity> => (await http.get('/activity')).data,
+  };
+}

@@ -1,0 +1,7 @@
+import type { CoreServices } from './coreServices';
+
+export type Tracking = Awaited<ReturnType<typeof loadTracking>>;
+
+export async function loadTracking(_core: CoreServices) {
+  return {};
+}

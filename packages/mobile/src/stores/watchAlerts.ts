@@ -1,0 +1,3 @@
+import type { CoreServices } from './coreServices';
+
+export function startWatchAlerts(_core: CoreServices): void {}
