@@ -1,0 +1,51 @@
+// Says why there is nothing to show, and what to do next.
+
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { Button } from '../controls/Button';
+import { Column } from '../layout/Column';
+import { AppText } from '../text/AppText';
+import { IconCircle } from '../text/IconCircle';
+import type { NoticeProps } from './Notice';
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+}: NoticeProps) {
+  return (
+    <Column gap="l" align="center" style={styles.container}>
+      <IconCircle icon={icon} tone={tone} size={64} />
+      <Column gap="xs" style={styles.text}>
+        <AppText variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText
+          variant="compact"
+          weight="regular"
+          color="textSecondary"
+          align="center"
+        >
+          {message}
+        </AppText>
+      </Column>
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} variant="secondary" />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+  },
+  text: { width: '100%', maxWidth: 300 },
+  action: { minWidth: 180, maxWidth: '100%' },
+});

@@ -1,0 +1,83 @@
+// The one bottom sheet over a map. The active SheetPanel chooses its detents.
+
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { usePalette } from '../../context/PaletteContext';
+import { FLOATING_SHADOW, radii, spacing } from '../../theme/metrics';
+import { useMapScene } from './mapScene';
+import { SHEET_HANDLE_HEIGHT, useSheetTopInset } from './sheetDetents';
+
+interface MapSheetProps extends PropsWithChildren {
+  sheetTop: SharedValue<number>;
+}
+
+export function MapSheet({ sheetTop, children }: MapSheetProps) {
+  const { store } = useMapScene();
+  const sheetRef = useRef<BottomSheet>(null);
+  const detents = useStore(store, state => state.sheetDetents);
+
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(detents.initialIndex);
+  }, [detents]);
+
+  function handleChange(index: number) {
+    const sheetHeight = detents.heights[index];
+    if (sheetHeight) store.setState({ sheetHeight });
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={detents.heights}
+      index={2}
+      topInset={useSheetTopInset()}
+      animatedPosition={sheetTop}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      keyboardBlurBehavior="restore"
+      onChange={handleChange}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const backgroundColor = usePalette().background;
+  return <View style={[style, styles.background, { backgroundColor }]} />;
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View
+        style={[styles.indicator, { backgroundColor: usePalette().handle }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+  },
+  handle: {
+    height: SHEET_HANDLE_HEIGHT,
+    alignItems: 'center',
+    paddingTop: spacing.s,
+  },
+  indicator: { width: 36, height: 5, borderRadius: radii.round },
+});

@@ -1,0 +1,11 @@
+import { use, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>
+): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`context=${context.displayName} has no provider`);
+  }
+  return value;
+}

@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../context/ServicesContext';
+import { getErrorMessage } from '../services/api/errorMessages';
+
+/**
+ * A write outside a form. A failure shows a toast. It is pending until the
+ * `changedResources` have been refetched, which follows a failure too.
+ */
+export function useAction<Input = void, Result = unknown>(
+  performAction: (input: Input) => Promise<Result>,
+  changedResources: string[] = []
+) {
+  const { feedback, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (input: Input) => performAction(input),
+    onError: error => feedback.showToast('warning', getErrorMessage(error)),
+    onSettled: () =>
+      Promise.all(
+        changedResources.map(resource =>
+          queryClient.invalidateQueries({ queryKey: [resource] })
+        )
+      ),
+  });
+}
