@@ -1,0 +1,49 @@
+// Shows the toasts and the dialog above its children.
+
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { DialogCard } from '../components/feedback/DialogCard';
+import { ToastBanner } from '../components/feedback/ToastBanner';
+import { useServices } from '../context/ServicesContext';
+import { spacing } from '../theme/metrics';
+
+// Keeps the SOS pill and the map buttons uncovered.
+const TOAST_RIGHT_INSET = 88;
+
+export function FeedbackLayout({ children }: PropsWithChildren) {
+  const { feedback } = useServices();
+  const insets = useSafeAreaInsets();
+  const { toasts, dialog } = useStore(feedback.store);
+  return (
+    <>
+      <View
+        style={styles.content}
+        importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
+      >
+        {children}
+      </View>
+      {dialog && <DialogCard {...dialog} />}
+      <View style={[styles.toasts, { top: insets.top + spacing.s }]}>
+        {toasts.map(toast => (
+          <ToastBanner
+            key={toast.message}
+            {...toast}
+            onDismiss={() => feedback.dismissToast(toast)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  toasts: {
+    position: 'absolute',
+    left: spacing.l,
+    right: TOAST_RIGHT_INSET,
+    pointerEvents: 'box-none',
+  },
+});

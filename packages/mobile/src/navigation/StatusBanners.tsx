@@ -1,0 +1,19 @@
+// What the user must see on any screen, most urgent first.
+
+import { IncomingAlertBanner } from '../screens/activity/IncomingAlertBanner';
+import { HazardWarningBanner } from '../screens/hazards/HazardWarningBanner';
+import { PanicBanner } from '../screens/panic/PanicBanner';
+import { TripBanner } from '../screens/trips/TripBanner';
+import { OfflineBanner } from './OfflineBanner';
+
+export function StatusBanners() {
+  return (
+    <>
+      <HazardWarningBanner />
+      <PanicBanner />
+      <IncomingAlertBanner />
+      <TripBanner />
+      <OfflineBanner />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function IncomingAlertBanner() {
+  return null;
+}

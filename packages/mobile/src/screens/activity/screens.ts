@@ -1,0 +1,5 @@
+import { WatchingScreen } from './WatchingScreen';
+
+export const activityScreens = {
+  Watching: WatchingScreen,
+};

@@ -1,0 +1,3 @@
+export function ContactListScreen() {
+  return null;
+}

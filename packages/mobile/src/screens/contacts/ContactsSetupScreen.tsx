@@ -1,0 +1,3 @@
+export function ContactsSetupScreen() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { ContactsSetupScreen } from './ContactsSetupScreen';
+import { ContactEditorScreen } from './ContactEditorScreen';
+
+export const contactScreens = {
+  ContactsSetup: ContactsSetupScreen,
+  ContactEditor: ContactEditorScreen,
+};

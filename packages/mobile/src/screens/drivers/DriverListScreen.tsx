@@ -1,0 +1,3 @@
+export function DriverListScreen() {
+  return null;
+}

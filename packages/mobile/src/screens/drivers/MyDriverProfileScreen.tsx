@@ -1,0 +1,3 @@
+export function MyDriverProfileScreen() {
+  return null;
+}

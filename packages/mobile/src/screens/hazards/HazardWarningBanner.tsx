@@ -1,0 +1,3 @@
+export function HazardWarningBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PotholePromptScreen() {
+  return null;
+}

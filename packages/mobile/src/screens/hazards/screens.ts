@@ -1,0 +1,5 @@
+import { PotholePromptScreen } from './PotholePromptScreen';
+
+export const hazardScreens = {
+  PotholePrompt: PotholePromptScreen,
+};

@@ -1,0 +1,5 @@
+import type { SheetProps } from '../../../stores/homeSheet';
+
+export function NavigationSheet(_props: SheetProps<'navigation'>) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HazardLayers() {
+  return null;
+}

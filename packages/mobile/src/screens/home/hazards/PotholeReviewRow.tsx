@@ -1,0 +1,3 @@
+export function PotholeReviewRow() {
+  return null;
+}

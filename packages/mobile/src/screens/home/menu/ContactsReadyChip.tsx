@@ -1,0 +1,3 @@
+export function ContactsReadyChip() {
+  return null;
+}

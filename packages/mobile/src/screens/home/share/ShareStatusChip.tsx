@@ -1,0 +1,3 @@
+export function ShareStatusChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrafficLegend() {
+  return null;
+}

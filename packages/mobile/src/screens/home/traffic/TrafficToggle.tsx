@@ -1,0 +1,3 @@
+export function TrafficToggle() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripControls() {
+  return null;
+}

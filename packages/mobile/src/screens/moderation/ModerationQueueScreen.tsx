@@ -1,0 +1,3 @@
+export function ModerationQueueScreen() {
+  return null;
+}

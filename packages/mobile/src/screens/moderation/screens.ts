@@ -1,0 +1,5 @@
+import { ModerationQueueScreen } from './ModerationQueueScreen';
+
+export const moderationScreens = {
+  ModerationQueue: ModerationQueueScreen,
+};

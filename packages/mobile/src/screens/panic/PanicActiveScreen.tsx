@@ -1,0 +1,3 @@
+export function PanicActiveScreen() {
+  return null;
+}

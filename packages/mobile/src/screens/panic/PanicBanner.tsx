@@ -1,0 +1,3 @@
+export function PanicBanner() {
+  return null;
+}

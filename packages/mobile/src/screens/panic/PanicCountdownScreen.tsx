@@ -1,0 +1,3 @@
+export function PanicCountdownScreen() {
+  return null;
+}

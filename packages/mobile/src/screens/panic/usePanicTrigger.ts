@@ -1,0 +1,3 @@
+export function usePanicTrigger() {
+  return { onSosTap: () => {}, onSosHold: () => {} };
+}

@@ -1,0 +1,5 @@
+import { QuizScreen } from './QuizScreen';
+
+export const quizScreens = {
+  Quiz: QuizScreen,
+};

@@ -1,0 +1,3 @@
+export function UserSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { ProfileEditorScreen } from './ProfileEditorScreen';
+
+export const settingsScreens = {
+  ProfileEditor: ProfileEditorScreen,
+};

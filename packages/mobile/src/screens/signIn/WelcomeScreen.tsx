@@ -1,0 +1,51 @@
+// The first run: asks for a name, then offers the Contacts setup.
+
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/controls/Button';
+import { InlineError } from '../../components/feedback/InlineError';
+import {
+  ProfileFields,
+  type ProfileValues,
+} from '../../components/forms/ProfileFields';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/text/AppText';
+import { useServices } from '../../context/ServicesContext';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useUpdateUser } from '../../hooks/useUpdateUser';
+
+export function WelcomeScreen() {
+  const { screenRequests } = useServices();
+  const updateUser = useUpdateUser();
+  const form = useForm<ProfileValues>({
+    defaultValues: { displayName: '', phone: '' },
+  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values => {
+      await updateUser(values);
+      // Saving the name removes this screen from the navigator.
+      screenRequests.showScreen({ screen: 'ContactsSetup' });
+    }
+  );
+
+  return (
+    <Screen
+      title="Welcome"
+      footer={
+        <>
+          <InlineError message={errorMessage} />
+          <Button
+            label="Continue"
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        If you ever need help, the people you trust should know who’s asking.
+      </AppText>
+      <ProfileFields control={form.control} />
+    </Screen>
+  );
+}

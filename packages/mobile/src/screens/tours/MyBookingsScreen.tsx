@@ -1,0 +1,3 @@
+export function MyBookingsScreen() {
+  return null;
+}

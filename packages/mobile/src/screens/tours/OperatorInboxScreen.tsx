@@ -1,0 +1,3 @@
+export function OperatorInboxScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TourListScreen() {
+  return null;
+}

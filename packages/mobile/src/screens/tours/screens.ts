@@ -1,0 +1,7 @@
+import { MyBookingsScreen } from './MyBookingsScreen';
+import { OperatorInboxScreen } from './OperatorInboxScreen';
+
+export const tourScreens = {
+  MyBookings: MyBookingsScreen,
+  OperatorInbox: OperatorInboxScreen,
+};

@@ -1,0 +1,3 @@
+export function TripBanner() {
+  return null;
+}

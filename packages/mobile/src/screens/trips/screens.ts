@@ -1,0 +1,5 @@
+import { TripDetailScreen } from './TripDetailScreen';
+
+export const tripScreens = {
+  TripDetail: TripDetailScreen,
+};
