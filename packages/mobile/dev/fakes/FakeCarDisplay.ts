@@ -1,0 +1,25 @@
+import type {
+  CarAction,
+  CarDisplay,
+  CarDisplayState,
+} from '../../src/services/device/carDisplay';
+import { Emitter, type Unsubscribe } from '../../src/services/emitter';
+import { ObservableValue } from './ObservableValue';
+
+export class FakeCarDisplay implements CarDisplay {
+  readonly state = new ObservableValue<CarDisplayState | null>(null);
+  readonly isConnected = new ObservableValue(false);
+  readonly actions = new Emitter<CarAction>();
+
+  showState(state: CarDisplayState): void {
+    this.state.set(state);
+  }
+
+  subscribeToActions(listener: (action: CarAction) => void): Unsubscribe {
+    return this.actions.subscribe(listener);
+  }
+
+  subscribeToConnection(listener: (isConnected: boolean) => void): Unsubscribe {
+    return this.isConnected.watch(listener);
+  }
+}

@@ -1,0 +1,5 @@
+import type { FakeRouter } from './FakeRouter';
+
+export function addContactRoutes(_router: FakeRouter) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeRouter } from './FakeRouter';
+
+export function addPlaceRoutes(_router: FakeRouter) {
+  return {};
+}

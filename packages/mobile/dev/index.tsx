@@ -1,0 +1,50 @@
+// The preview's entry point: the same App on a simulated phone, with a panel
+// that drives the fakes.
+
+import axios from 'axios';
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import { App } from '../App';
+import { createEventSocket } from '../src/services/realtime/eventSocket';
+import { createAppServices } from '../src/stores/createAppServices';
+import { createFakeDevice } from './fakes/createFakeDevice';
+import { connectThroughFakeNetwork } from './fakes/network';
+import { API_URL } from './preview/addresses';
+import { BrowserDateTimePicker } from './preview/BrowserDateTimePicker';
+import { browserPhotoPicker } from './preview/browserPhotoPicker';
+import { browserStorage } from './preview/browserStorage';
+import { MapLibreView } from './preview/MapLibreView';
+import './preview/preview.css';
+import { createSimulator } from './simulator/createSimulator';
+import { SimulatorPanel } from './simulator/SimulatorPanel';
+
+// BottomSheetTextInput calls a method that react-native-web names differently.
+TextInput.State.currentlyFocusedInput ??= TextInput.State
+  .currentlyFocusedField as never;
+
+function getRoot(elementId: string) {
+  return createRoot(document.getElementById(elementId)!);
+}
+
+const device = createFakeDevice(browserStorage);
+const servicesPromise = createAppServices({
+  device: {
+    ...device,
+    photoPicker: browserPhotoPicker,
+    DateTimePicker: BrowserDateTimePicker,
+    MapView: MapLibreView,
+  },
+  apiUrl: API_URL,
+  ...connectThroughFakeNetwork(
+    device.connectivity,
+    axios.getAdapter('xhr'),
+    createEventSocket(API_URL)
+  ),
+});
+
+getRoot('phone').render(<App servicesPromise={servicesPromise} />);
+
+void servicesPromise.then(services => {
+  window.simulator = createSimulator(device, services);
+  getRoot('simulator').render(<SimulatorPanel simulator={window.simulator} />);
+});

@@ -1,0 +1,110 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('../../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+body {
+  display: flex;
+  justify-content: center;
+  align-items: center;
+  gap: 40px;
+  min-height: 100vh;
+  margin: 0;
+  background: light-dark(#e8e9ed, #0e0e10);
+  font:
+    14px/1.4 Inter-Regular,
+    sans-serif;
+}
+
+#phone {
+  position: relative;
+  display: flex;
+  flex: none;
+  overflow: clip;
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border-radius: 44px;
+  box-shadow: 0 0 0 8px #17181b;
+}
+
+/* At a phone's width the app fills the window, and the panel follows below it. */
+@media (max-width: 800px) {
+  body {
+    flex-direction: column;
+    gap: 0;
+  }
+  #phone {
+    width: 100%;
+    height: 100vh;
+    border-radius: 0;
+    box-shadow: none;
+  }
+}
+
+.map,
+.map > div {
+  position: absolute !important;
+  inset: 0;
+}
+/* Screenshots enlarge the text. These parts turn font scaling off on the phone. */
+.map,
+[role='tab'],
+[aria-label='SOS'] {
+  text-size-adjust: 100%;
+}
+
+.map {
+  isolation: isolate;
+}
+.map .maplibregl-marker {
+  pointer-events: none;
+}
+.map small {
+  position: absolute;
+  left: 16px;
+  padding: 1px 6px;
+  border-radius: 6px;
+  background: #faf9f6e6;
+  color: #45474d;
+  font: 10px/16px Inter-Medium;
+}
+.map[data-color-scheme='dark'] small {
+  background: #1a2029e6;
+  color: #d3dae5;
+}
+
+.picker {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  align-items: end;
+  padding: 12px;
+}
+.picker > div {
+  display: grid;
+  gap: 12px;
+  padding: 20px;
+  border-radius: 22px;
+}
+.picker input {
+  padding: 14px;
+  border: 0;
+  border-radius: 12px;
+  font: 16px Inter-Medium;
+}

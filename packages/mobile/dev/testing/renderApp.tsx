@@ -1,0 +1,46 @@
+// Renders the whole app on a fake phone and server, and acts as its user.
+
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { App } from '../../App';
+import { launchServices, type LaunchOptions } from './launchServices';
+
+export const user = userEvent.setup({
+  advanceTimers: jest.advanceTimersByTime,
+});
+
+/** Advances the fake timers, and renders what results. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await user.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+export async function openTab(name: string): Promise<void> {
+  await user.press(await screen.findByRole('tab', { name }));
+  await advanceTime();
+}
+
+export async function fillField(
+  label: string | RegExp,
+  text: string
+): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function renderApp(options?: LaunchOptions) {
+  const launch = await launchServices(options);
+  render(<App servicesPromise={Promise.resolve(launch.services)} />);
+  await advanceTime();
+  await advanceTime();
+  return launch;
+}
