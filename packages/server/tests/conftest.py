@@ -51,6 +51,7 @@ def dependencies(clock):
     return Dependencies(
         clock=clock,
         event_publisher=FakeEventPublisher(),
+        task_dispatcher=FakeTaskDispatcher(),
         email_gateway=FakeEmailGateway(),
         sms_gateway=FakeSmsGateway(),
         push_gateway=FakePushGateway(),
@@ -61,7 +62,6 @@ def dependencies(clock):
 @pytest.fixture
 def app(settings, dependencies):
     app = create_app(settings, dependencies)
-    app.extensions["task_dispatcher"] = FakeTaskDispatcher()
     app.testing = True
     app.test_client_class = ApiClient
     with app.app_context():

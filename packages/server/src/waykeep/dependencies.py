@@ -7,6 +7,7 @@ from flask import current_app
 from waykeep.core.clock import Clock, SystemClock
 from waykeep.core.config import Settings
 from waykeep.core.realtime import EventPublisher, RedisEventPublisher
+from waykeep.core.task_queue import CeleryTaskDispatcher, TaskDispatcher
 from waykeep.gateways.email import EmailGateway, SmtpEmailGateway
 from waykeep.gateways.push import PushGateway
 from waykeep.gateways.routing import RoutingService
@@ -19,6 +20,7 @@ from waykeep.gateways.valhalla import ValhallaRoutingService
 class Dependencies:
     clock: Clock
     event_publisher: EventPublisher
+    task_dispatcher: TaskDispatcher
     email_gateway: EmailGateway
     # A channel without a gateway is reported as unavailable.
     sms_gateway: SmsGateway | None
@@ -30,6 +32,7 @@ def create_production_dependencies(settings: Settings) -> Dependencies:
     return Dependencies(
         clock=SystemClock(),
         event_publisher=RedisEventPublisher(settings),
+        task_dispatcher=CeleryTaskDispatcher(),
         email_gateway=SmtpEmailGateway(settings),
         sms_gateway=SmppSmsGateway(settings) if settings.smpp_host else None,
         push_gateway=None,

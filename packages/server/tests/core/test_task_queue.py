@@ -1,7 +1,9 @@
+from dataclasses import replace
+
 import pytest
 from pydantic import RedisDsn
 
-from dev.deployment import find_free_port
+from dev.processes import find_free_port
 from tests.factories.contacts import ContactFactory
 from waykeep.core.task_queue import CeleryTaskDispatcher, limit_concurrency
 
@@ -36,12 +38,14 @@ class TestWithoutRedis:
         redis_url = RedisDsn(f"redis://127.0.0.1:{find_free_port()}/0")
         return settings.model_copy(update={"redis_url": redis_url})
 
-    def test_api_process_sends_the_panic(self, app, user, user_client, email_outbox):
-        dispatcher = CeleryTaskDispatcher(app.extensions["celery"])
-        app.extensions["task_dispatcher"] = dispatcher
+    @pytest.fixture
+    def dependencies(self, dependencies):
+        return replace(dependencies, task_dispatcher=CeleryTaskDispatcher())
+
+    def test_api_process_sends_the_panic(self, dependencies, user, user_client, email_outbox):
         contact = ContactFactory(owner=user)
 
         user_client.post("/api/panic-alerts", json={})
-        dispatcher.executor.shutdown()
+        dependencies.task_dispatcher.executor.shutdown()
 
         assert [message.to for message in email_outbox] == [contact.email]

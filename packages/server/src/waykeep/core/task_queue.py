@@ -35,8 +35,7 @@ class TaskDispatcher(Protocol):
 class CeleryTaskDispatcher:
     """Publishes from a background thread, and runs the task in this process if that fails."""
 
-    def __init__(self, celery: "Celery[Any]") -> None:
-        self.celery = celery
+    def __init__(self) -> None:
         self.executor = ThreadPoolExecutor(max_workers=WORKER_THREAD_COUNT)
         self.pending_calls: set[tuple[str, ...]] = set()
         self.lock = Lock()
@@ -47,23 +46,18 @@ class CeleryTaskDispatcher:
             if (name, *arguments) in self.pending_calls:
                 return
             self.pending_calls.add((name, *arguments))
-        self.executor.submit(self.publish_or_run_task, name, *arguments)
+        task = current_app.extensions["celery"].tasks[name]
+        self.executor.submit(self.publish_or_run_task, task, *arguments)
 
-    def publish_or_run_task(self, name: str, *arguments: str) -> None:
+    def publish_or_run_task(self, task: "Task[..., None]", *arguments: str) -> None:
         with self.lock:
-            self.pending_calls.remove((name, *arguments))
-        task = self.celery.tasks[name]
+            self.pending_calls.remove((task.name, *arguments))
         try:
             task.delay(*arguments)
         except Exception as error:
-            logger.warning("publishing task=%s failed with %s", name, type(error).__name__)
+            logger.warning("publishing task=%s failed with %s", task.name, type(error).__name__)
             # Unlike a direct call, `apply` logs the task's exceptions.
             task.apply(arguments)
-
-
-def get_task_dispatcher() -> TaskDispatcher:
-    dispatcher: TaskDispatcher = current_app.extensions["task_dispatcher"]
-    return dispatcher
 
 
 def limit_concurrency[*Arguments](
@@ -123,4 +117,4 @@ def configure_task_queue(
         },
     )
     celery.set_default()
-    app.extensions.update(celery=celery, task_dispatcher=CeleryTaskDispatcher(celery))
+    app.extensions["celery"] = celery

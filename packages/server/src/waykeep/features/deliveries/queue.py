@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import db, run_after_commit
-from waykeep.core.task_queue import get_task_dispatcher
+from waykeep.dependencies import get_dependencies
 from waykeep.features.contacts.channels import Channel
 from waykeep.features.deliveries.availability import find_unavailability_reason
 from waykeep.features.deliveries.models import (
@@ -69,6 +69,6 @@ def insert_rows(rows: list[dict[str, Any]]) -> None:
 
 def wake_sender_after_commit(channel: Channel, priority: int) -> None:
     """Spare the wait for the next scan. The scan sends the delivery if the wake-up is lost."""
-    dispatcher = get_task_dispatcher()
+    dispatcher = get_dependencies().task_dispatcher
     task_name = SEND_PANIC_TASK_NAME if priority == PANIC_PRIORITY else SEND_TASK_NAME
     run_after_commit(partial(dispatcher.dispatch_task, task_name, channel.value))
