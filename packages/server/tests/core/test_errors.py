@@ -1,4 +1,5 @@
 import pytest
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc
 
 from waykeep.app import MAX_REQUEST_BYTES
@@ -45,6 +46,12 @@ def test_unexpected_error_reveals_nothing(request_failing_route):
 )
 def test_database_outage_is_503(request_failing_route, error):
     assert get_status_and_code(request_failing_route(error)) == (503, "unavailable")
+
+
+def test_concurrent_deletion_gets_a_status_that_the_app_retries(request_failing_route):
+    response = request_failing_route(exc.IntegrityError(None, None, ForeignKeyViolation()))
+
+    assert get_status_and_code(response) == (503, "unavailable")
 
 
 def test_unknown_path_is_404(client):

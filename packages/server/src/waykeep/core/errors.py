@@ -3,7 +3,8 @@
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 ErrorResponse = tuple[dict[str, Any], int]
@@ -99,3 +100,11 @@ def register_error_handlers(app: APIFlask) -> None:
     def format_database_error(error: Exception) -> ErrorResponse:
         app.logger.error("database operation failed", exc_info=error)
         return {"code": "unavailable", "message": "the database is unavailable"}, 503
+
+    @app.errorhandler(IntegrityError)
+    def format_integrity_error(error: IntegrityError) -> ErrorResponse:
+        if not isinstance(error.orig, ForeignKeyViolation):
+            raise error
+        app.logger.warning("a referenced row was deleted during the request", exc_info=error)
+        # Not 409, which makes the app drop the write: a retry may succeed without that row.
+        return {"code": "unavailable", "message": "a referenced record was deleted"}, 503

@@ -7,15 +7,15 @@ from waykeep.features.health.schemas import HealthResponse, HealthStatus
 
 blueprint = APIBlueprint("health", __name__, url_prefix="/api")
 
-DOWN_RESPONSE: dict[str, Any] = {
-    "description": "The database is unreachable",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/HealthResponse"}}},
+HEALTH_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/HealthResponse"}}}
+ERROR_RESPONSES: dict[int | str, Any] = {
+    503: {"description": "The database is unreachable", "content": HEALTH_CONTENT}
 }
 
 
 @blueprint.get("/health")
 @blueprint.output(HealthResponse)
-@blueprint.doc(responses={503: DOWN_RESPONSE})
+@blueprint.doc(responses=ERROR_RESPONSES)
 def get_health() -> tuple[HealthResponse, int]:
     health = service.check_health()
     # A degraded process must stay in the load balancer: it still sends panic alerts.
