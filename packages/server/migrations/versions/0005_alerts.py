@@ -178,6 +178,7 @@ def create_delivery_tables() -> None:
         ["channel", "priority", "next_attempt_at"],
         "next_attempt_at IS NOT NULL",
     )
+    create_partial_index("deliveries", "leased_until", ["leased_until"], "leased_until IS NOT NULL")
     op.create_table(
         "sms_usage",
         create_reference("user_id", "users", primary_key=True),

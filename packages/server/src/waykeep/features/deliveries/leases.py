@@ -1,9 +1,10 @@
 """Leasing due deliveries, and recording the results of their attempts."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy import ColumnElement, DateTime, Executable, and_, bindparam, exists, or_, select, update
 from sqlalchemy.orm import aliased
 
 from waykeep.core.clock import get_current_time
@@ -24,7 +25,7 @@ RETRY_DELAYS = [timedelta(seconds=2), timedelta(seconds=15), timedelta(seconds=6
 OUTAGE_RETRY_INTERVAL = timedelta(minutes=5)
 
 
-def build_due_condition(now: datetime) -> ColumnElement[bool]:
+def build_due_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     return and_(
         Delivery.next_attempt_at <= now,
         or_(Delivery.leased_until.is_(None), Delivery.leased_until <= now),
@@ -38,9 +39,10 @@ def list_due_queues() -> list[tuple[Channel, int]]:
     return [(channel, priority) for channel, priority in rows]
 
 
-def lease_next_delivery(channel: Channel, panic_only: bool) -> Delivery | None:
-    """The lease takes effect at the caller's commit; until then the row is locked."""
-    now = get_current_time()
+@cache
+def build_lease_statement(panic_only: bool) -> Executable:
+    """Cached, because building the statement takes longer than executing it."""
+    now = bindparam("now", type_=DateTime(timezone=True))
     earlier = aliased(Delivery)
     # An all-clear must not overtake an alert that is being sent.
     is_earlier_message_in_progress = exists().where(
@@ -51,7 +53,7 @@ def lease_next_delivery(channel: Channel, panic_only: bool) -> Delivery | None:
     )
     next_id = (
         select(Delivery.id)
-        .where(Delivery.channel == channel, build_due_condition(now))
+        .where(Delivery.channel == bindparam("sender_channel"), build_due_condition(now))
         .where(~is_earlier_message_in_progress)
         .order_by(Delivery.priority, Delivery.next_attempt_at)
         .limit(1)
@@ -59,13 +61,20 @@ def lease_next_delivery(channel: Channel, panic_only: bool) -> Delivery | None:
     )
     if panic_only:
         next_id = next_id.where(Delivery.priority == PANIC_PRIORITY)
-    return db.session.scalar(
+    return (
         update(Delivery)
         .where(Delivery.id == next_id.correlate(None).scalar_subquery())
         .values(leased_until=now + LEASE_DURATION)
         .returning(Delivery)
         .execution_options(populate_existing=True, synchronize_session=False)
     )
+
+
+def lease_next_delivery(channel: Channel, panic_only: bool) -> Delivery | None:
+    """The lease takes effect at the caller's commit; until then the row is locked."""
+    parameters = {"sender_channel": channel, "now": get_current_time()}
+    delivery: Delivery | None = db.session.scalar(build_lease_statement(panic_only), parameters)
+    return delivery
 
 
 def record_success(delivery: Delivery) -> bool:

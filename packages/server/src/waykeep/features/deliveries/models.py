@@ -78,6 +78,7 @@ class Delivery(Model):
             "next_attempt_at",
             postgresql_where=text("next_attempt_at IS NOT NULL"),
         ),
+        Index(None, "leased_until", postgresql_where=text("leased_until IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
