@@ -2,16 +2,15 @@
 
 from collections.abc import Iterable
 from datetime import datetime, timedelta
-from math import asin, cos, radians, sin, sqrt
 from typing import NamedTuple
 
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.features.tracking.schemas import LocationPointRequest
 
 # A smaller difference between the phone's and the server's clock is network latency.
 CLOCK_TOLERANCE = timedelta(seconds=5)
 MAX_FUTURE_OFFSET = timedelta(minutes=1)
 
-EARTH_RADIUS_METERS = 6_371_000
 MAX_SPEED_METERS_PER_SECOND = 300
 POSITION_TOLERANCE_METERS = 500
 # A coarser fix comes from a cell tower, and does not replace a recent precise one.
@@ -83,13 +82,3 @@ def is_confirmed_jump(outliers: Iterable[Fix], fix: Fix) -> bool:
 
 def is_coarse(fix: Fix) -> bool:
     return (fix.accuracy_meters or 0) > COARSE_ACCURACY_METERS
-
-
-def calculate_distance_meters(first: Fix, second: Fix) -> float:
-    haversine = (
-        sin(radians(second.lat - first.lat) / 2) ** 2
-        + cos(radians(first.lat))
-        * cos(radians(second.lat))
-        * sin(radians(second.lng - first.lng) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_METERS * asin(sqrt(min(haversine, 1)))
