@@ -1,5 +1,4 @@
+import { QuizRoundScreen } from './QuizRoundScreen';
 import { QuizScreen } from './QuizScreen';
 
-export const quizScreens = {
-  Quiz: QuizScreen,
-};
+export const quizScreens = { Quiz: QuizScreen, QuizRound: QuizRoundScreen };

@@ -5,7 +5,6 @@ import { accountErrorMessages } from './accounts';
 import { contactErrorMessages } from './contacts';
 import { driverErrorMessages } from './drivers';
 import { hazardErrorMessages } from './hazards';
-import { quizErrorMessages } from './quiz';
 import { routeErrorMessages } from './routes';
 import { shareErrorMessages } from './shares';
 import { tourErrorMessages } from './tours';
@@ -26,7 +25,6 @@ const MESSAGES_BY_CODE: Record<string, string | undefined> = {
   ...contactErrorMessages,
   ...driverErrorMessages,
   ...hazardErrorMessages,
-  ...quizErrorMessages,
   ...routeErrorMessages,
   ...shareErrorMessages,
   ...tourErrorMessages,

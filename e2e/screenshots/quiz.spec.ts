@@ -1,0 +1,36 @@
+import testLogins from '../../packages/server/dev/test_logins.json';
+import { captureScreen } from '../support/capture';
+import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { answerQuestions } from '../support/quiz';
+import { createAccount, signInAccount } from '../support/server';
+
+test('a quiz round', async ({ openPhone }) => {
+  const page = await openPhone(await createAccount());
+  await pressButton(page, 'Quiz');
+  await expect(page.getByText('How well do you know the road?')).toBeVisible();
+  await captureScreen(page, 'quiz-empty');
+
+  await pressButton(page, 'Start quiz');
+  await expect(page.getByText('Question 1 of 5')).toBeVisible();
+  await captureScreen(page, 'quiz-question');
+
+  await pressButton(page, /^B: /);
+  await expect(page.getByText('Correct answer')).toBeVisible();
+  await captureScreen(page, 'quiz-answer');
+
+  await pressButton(page, 'Next question');
+  await answerQuestions(page, 4);
+  await captureScreen(page, 'quiz-score');
+});
+
+test('the quiz history', async ({ openPhone }) => {
+  const page = await openPhone(await signInAccount(testLogins.traveller.email));
+  await setOnline(page, false);
+  await pressButton(page, 'Quiz');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'quiz-offline');
+
+  await setOnline(page, true);
+  await expect(page.getByText('Best scores')).toBeVisible();
+  await captureScreen(page, 'quiz-history');
+});

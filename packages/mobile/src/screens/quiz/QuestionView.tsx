@@ -1,0 +1,90 @@
+// A question with its four options and, once answered, its explanation.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Bike from 'lucide-react-native/icons/bike';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Eye from 'lucide-react-native/icons/eye';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Siren from 'lucide-react-native/icons/siren';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { Notice } from '../../components/feedback/Notice';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { IconCircle } from '../../components/text/IconCircle';
+import type { QuizQuestion } from '../../services/api/quiz';
+import { AnswerOption, type OptionState } from './AnswerOption';
+
+interface QuestionViewProps {
+  question: QuizQuestion;
+  /** The option whose answer is on its way to the server. */
+  pendingIndex: number | null;
+  onAnswer: (selectedIndex: number) => void;
+}
+
+const TOPICS: Record<
+  QuizQuestion['topic'],
+  { label: string; icon: LucideIcon }
+> = {
+  weather: { label: 'Weather and light', icon: CloudRain },
+  awareness: { label: 'Reading the road', icon: Eye },
+  fitness: { label: 'Fit to drive', icon: Coffee },
+  vehicle: { label: 'Your vehicle', icon: Wrench },
+  sharing: { label: 'Sharing the road', icon: Bike },
+  emergencies: { label: 'Emergencies', icon: Siren },
+};
+
+export function QuestionView({
+  question,
+  pendingIndex,
+  onAnswer,
+}: QuestionViewProps) {
+  const { answer, options } = question;
+  const topic = TOPICS[question.topic];
+  const verdict = answer?.isCorrect ? 'Correct.' : 'Not quite.';
+  useAnnouncement(answer ? `${verdict} ${answer.explanation}` : undefined);
+
+  function getOptionState(index: number): OptionState {
+    if (!answer) {
+      if (pendingIndex === null) return 'open';
+      return index === pendingIndex ? 'pending' : 'closed';
+    }
+    if (index === answer.correctIndex) return 'correct';
+    return index === answer.selectedIndex ? 'wrong' : 'closed';
+  }
+
+  return (
+    <Column gap="l">
+      <Row gap="m">
+        <IconCircle icon={topic.icon} size={36} />
+        <AppText variant="label" color="textSecondary">
+          {topic.label}
+        </AppText>
+      </Row>
+      <AppText role="heading" variant="title">
+        {question.text}
+      </AppText>
+      <Column gap="s">
+        {options.map((text, index) => (
+          <AnswerOption
+            key={text}
+            letter={'ABCD'[index]}
+            text={text}
+            state={getOptionState(index)}
+            onPress={() => onAnswer(index)}
+          />
+        ))}
+      </Column>
+      {answer && (
+        <Notice
+          icon={Lightbulb}
+          tone="accent"
+          title={answer.tip}
+          message={answer.explanation}
+        />
+      )}
+    </Column>
+  );
+}
