@@ -65,7 +65,8 @@ body {
 /* Screenshots enlarge the text. These parts turn font scaling off on the phone. */
 .map,
 [role='tab'],
-[aria-label='SOS'] {
+[aria-label='SOS'],
+[aria-hidden='true'] {
   text-size-adjust: 100%;
 }
 

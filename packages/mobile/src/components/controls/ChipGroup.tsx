@@ -41,5 +41,10 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.s,
+    maxWidth: '100%',
+  },
 });

@@ -55,9 +55,9 @@ test('a wrong code says so', async () => {
 
 test('an unreachable API offers a retry that succeeds', async () => {
   const { device } = await renderApp({ isSignedIn: false });
-  device.connectivity.isOnline.set(false);
+  act(() => device.connectivity.isOnline.set(false));
   await requestCode();
-  device.connectivity.isOnline.set(true);
+  act(() => device.connectivity.isOnline.set(true));
 
   await pressButton('Try again');
 
