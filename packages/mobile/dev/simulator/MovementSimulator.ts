@@ -50,6 +50,10 @@ export class MovementSimulator {
     this.isMoving.set(true);
   }
 
+  setSpeed(speedKmh: number): void {
+    if (this.journey) this.journey.speedKmh = speedKmh;
+  }
+
   stop(): void {
     this.journey = null;
     this.isMoving.set(false);

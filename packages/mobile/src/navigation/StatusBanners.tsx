@@ -2,6 +2,7 @@
 
 import { IncomingAlertBanner } from '../screens/activity/IncomingAlertBanner';
 import { HazardWarningBanner } from '../screens/hazards/HazardWarningBanner';
+import { ShareStatusChip } from '../screens/home/share/ShareStatusChip';
 import { PanicBanner } from '../screens/panic/PanicBanner';
 import { TripBanner } from '../screens/trips/TripBanner';
 import { OfflineBanner } from './OfflineBanner';
@@ -14,6 +15,7 @@ export function StatusBanners() {
       <IncomingAlertBanner />
       <TripBanner />
       <OfflineBanner />
+      <ShareStatusChip />
     </>
   );
 }

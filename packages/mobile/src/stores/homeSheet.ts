@@ -2,6 +2,7 @@
 
 import { createStore } from 'zustand/vanilla';
 import type { Coordinates } from '../domain/geometry';
+import type { Schemas } from '../services/api/types';
 
 export interface NamedPlace extends Coordinates {
   name: string;
@@ -23,9 +24,20 @@ export type SheetContent =
       onSelect: (place: NamedPlace) => void;
     }
   | { kind: 'amenities' }
-  | { kind: 'routePreview'; destination: NamedPlace }
+  | {
+      kind: 'routePreview';
+      destination: NamedPlace;
+      mode?: Schemas['TripMode'];
+    }
   | { kind: 'navigation' }
-  | { kind: 'planTrip'; destination?: NamedPlace; driverId?: string }
+  | {
+      kind: 'planTrip';
+      origin?: NamedPlace;
+      destination?: NamedPlace;
+      mode?: Schemas['TripMode'];
+      routeKind?: Schemas['RouteKind'];
+      driverId?: string;
+    }
   | { kind: 'activeTrip' }
   | { kind: 'shareMovement' }
   | { kind: 'reportHazard'; coordinates?: Coordinates }

@@ -12,16 +12,13 @@ import { useStore } from 'zustand';
 import { SafetyChromeContext } from '../../context/SafetyChromeContext';
 import { spacing } from '../../theme/metrics';
 import { SOS_BUTTON_SIZE, SosButton } from '../controls/SosButton';
-import { useMapScene, type MapSlotName } from './mapScene';
+import { hasSpaceForControls, useMapScene, type MapSlotName } from './mapScene';
 import { getBottomPadding } from './useMapCamera';
 
 interface MapChromeProps {
   /** The distance from the top of the layout to the top of the sheet. */
   sheetTop: SharedValue<number>;
 }
-
-// With less map between the banners and the sheet, buttons would collide with SOS.
-const MIN_HEIGHT_FOR_CONTROLS = 228;
 
 function SlotContent({ name }: { name: MapSlotName }) {
   return useStore(useMapScene().store, state => state.slots[name]);
@@ -34,12 +31,7 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
   const isFocused = useIsFocused();
   const topHeight = useStore(store, state => state.topHeight);
   const bottomPadding = useStore(store, getBottomPadding);
-  const hasSpaceForControls = useStore(
-    store,
-    state =>
-      state.layoutHeight - state.topHeight - state.sheetHeight >=
-      MIN_HEIGHT_FOR_CONTROLS
-  );
+  const showsControls = useStore(store, hasSpaceForControls);
   const floatingStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() }],
   }));
@@ -63,11 +55,11 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
           <SlotContent name="top" />
         </View>
         <View style={styles.buttons}>
-          {hasSpaceForControls && <SlotContent name="controls" />}
+          {showsControls && <SlotContent name="controls" />}
         </View>
       </View>
       <Animated.View style={[styles.floating, floatingStyle]}>
-        {hasSpaceForControls && <SlotContent name="floating" />}
+        {showsControls && <SlotContent name="floating" />}
         <SosButton variant="round" />
       </Animated.View>
     </View>

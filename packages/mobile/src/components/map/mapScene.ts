@@ -62,6 +62,18 @@ export function createMapScene(layoutHeight: number) {
   };
 }
 
+// With less map between the banners and the sheet, buttons would collide with SOS.
+const MIN_HEIGHT_FOR_CONTROLS = 228;
+
+/** Whether the `controls` and `floating` slots are shown. */
+export function hasSpaceForControls({
+  layoutHeight,
+  topHeight,
+  sheetHeight,
+}: MapSceneState): boolean {
+  return layoutHeight - topHeight - sheetHeight >= MIN_HEIGHT_FOR_CONTROLS;
+}
+
 export const MapSceneContext = createContext<MapScene | null>(null);
 MapSceneContext.displayName = 'MapSceneContext';
 

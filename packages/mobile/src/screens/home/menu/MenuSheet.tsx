@@ -17,7 +17,6 @@ import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { PotholeReviewRow } from '../hazards/PotholeReviewRow';
-import { ShareStatusChip } from '../share/ShareStatusChip';
 import { TrafficLegend } from '../traffic/TrafficLegend';
 import { TrafficToggle } from '../traffic/TrafficToggle';
 import { UserCamera } from '../UserCamera';
@@ -54,7 +53,6 @@ export function MenuSheet() {
   return (
     <>
       <MapSlot name="top">
-        <ShareStatusChip />
         <ContactsReadyChip />
         <TrafficLegend />
       </MapSlot>
