@@ -1,17 +1,18 @@
 // The one queue of writes that must survive lost signal and app restarts.
+// Delivery is at least once, so the server must accept a replay of each write.
 
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
-import { ApiError } from '../api/ApiError';
+import type { ApiError } from '../api/ApiError';
 import type { HttpClient } from '../api/httpClient';
 import type { KeyValueStorage } from '../device/storage';
 import { Emitter } from '../emitter';
 import { loadPersistedStore, type PersistedStore } from '../persistedStore';
 import {
   getRetryDelayMs,
+  isRefusal,
   LANES,
-  queuedWriteSchema,
-  shouldRetry,
+  startsEvent,
+  storedQueueSchema,
   type Lane,
   type QueuedWrite,
   type WriteRequest,
@@ -20,12 +21,24 @@ import {
 export type WriteOutcome<Response> =
   { status: 'sent'; response: Response } | { status: 'queued' };
 
+type WritePredicate = (write: QueuedWrite) => boolean;
+
 interface Submitter {
   resolve(outcome: WriteOutcome<unknown>): void;
   reject(error: ApiError): void;
 }
 
+/** A listener's defect must not leave a finished write in the queue. */
+function emitSafely<Value>(emitter: Emitter<Value>, value: Value): void {
+  try {
+    emitter.emit(value);
+  } catch (error) {
+    console.error(error);
+  }
+}
+
 export class OfflineQueue {
+  /** Reports only the signed-in account's writes. */
   readonly sentWrites = new Emitter<{
     write: QueuedWrite;
     response: unknown;
@@ -53,17 +66,18 @@ export class OfflineQueue {
     http: HttpClient,
     getUserId: () => string | undefined
   ): Promise<OfflineQueue> {
-    const schema = z.object({ writes: z.array(queuedWriteSchema) });
-    const store = await loadPersistedStore(storage, 'offlineQueue', schema, {
-      writes: [],
-    });
+    const store = await loadPersistedStore(
+      storage,
+      'offlineQueue',
+      storedQueueSchema,
+      { writes: [] }
+    );
     return new OfflineQueue(store, http, getUserId);
   }
 
   /** The signed-in account's writes. The others wait for their own sign-in. */
   getPendingWrites(): QueuedWrite[] {
-    const { writes } = this.store.getState();
-    return writes.filter(write => write.userId === this.getUserId());
+    return this.store.getState().writes.filter(write => this.isOwnWrite(write));
   }
 
   /**
@@ -73,30 +87,36 @@ export class OfflineQueue {
   async submitWrite<Response>(
     request: WriteRequest
   ): Promise<WriteOutcome<Response>> {
-    const userId = this.getUserId();
-    if (!userId) {
-      throw new Error(`cannot queue url=${request.url} while signed out`);
-    }
-    const write = {
-      ...request,
-      id: createUuid(),
-      userId,
-      queuedAtMs: Date.now(),
-    };
-    const outcome = new Promise<WriteOutcome<unknown>>((resolve, reject) =>
-      this.submitters.set(write.id, { resolve, reject })
-    );
-    await this.saveWrites([...this.store.getState().writes, write]);
-    this.cancelRetry(write.lane);
-    this.sendNextWrite();
-    return outcome as Promise<WriteOutcome<Response>>;
+    const write = this.buildWrite(request);
+    const [outcome] = await Promise.all([
+      new Promise<WriteOutcome<unknown>>((resolve, reject) =>
+        this.submitters.set(write.id, { resolve, reject })
+      ),
+      this.addWrite(write),
+    ]);
+    return outcome as WriteOutcome<Response>;
   }
 
-  async removeWrites(
-    predicate: (write: QueuedWrite) => boolean
-  ): Promise<void> {
-    const { writes } = this.store.getState();
-    await this.saveWrites(writes.filter(write => !predicate(write)));
+  /**
+   * Like `submitWrite`, but only the emitters report the result. Pending writes
+   * that match `isSuperseded` are removed in the same save.
+   */
+  enqueueWrite(request: WriteRequest, isSuperseded?: WritePredicate): void {
+    void this.addWrite(this.buildWrite(request), isSuperseded);
+  }
+
+  /** Removes writes of the signed-in account. A request in flight still arrives. */
+  async removeWrites(predicate: WritePredicate): Promise<void> {
+    const savePromise = this.saveWrites(
+      write => this.isOwnWrite(write) && predicate(write)
+    );
+    this.sendNextWrite();
+    await savePromise;
+  }
+
+  /** For a voluntary sign-out or an account deletion, before or after it. */
+  async discardAccountWrites(userId: string): Promise<void> {
+    await this.saveWrites(write => write.userId === userId);
   }
 
   /** Ends every back-off, for when the connection has returned. */
@@ -106,9 +126,40 @@ export class OfflineQueue {
     this.sendNextWrite();
   }
 
+  private isOwnWrite(write: QueuedWrite): boolean {
+    return write.userId === this.getUserId();
+  }
+
+  private buildWrite(request: WriteRequest): QueuedWrite {
+    const userId = this.getUserId();
+    if (!userId) {
+      throw new Error(`cannot queue url=${request.url} while signed out`);
+    }
+    return { ...request, id: createUuid(), userId, queuedAtMs: Date.now() };
+  }
+
+  // The request does not wait for the save, so slow storage cannot delay a panic.
+  private addWrite(write: QueuedWrite, isSuperseded?: WritePredicate) {
+    const savePromise = this.saveWrites(
+      other => this.isOwnWrite(other) && isSuperseded?.(other) === true,
+      [write]
+    );
+    this.cancelRetry(write.lane);
+    this.sendNextWrite();
+    return savePromise;
+  }
+
   // A full disk must not stop a panic: the write is still sent from memory.
-  private async saveWrites(writes: QueuedWrite[]): Promise<void> {
-    await this.store.saveState({ writes }).catch(console.error);
+  private async saveWrites(
+    isRemoved: WritePredicate,
+    addedWrites: QueuedWrite[] = []
+  ): Promise<void> {
+    const { writes } = this.store.getState();
+    this.releaseSubmitters(isRemoved);
+    const keptWrites = writes.filter(write => !isRemoved(write));
+    await this.store
+      .saveState({ writes: [...keptWrites, ...addedWrites] })
+      .catch(console.error);
   }
 
   // A lane waits for the requests of higher lanes, never for lower ones.
@@ -116,6 +167,8 @@ export class OfflineQueue {
     const writes = this.getPendingWrites();
     for (const lane of LANES) {
       if (this.sendingLanes.has(lane)) return;
+      // The server discards points of an event that it does not know yet.
+      if (lane === 'location' && writes.some(startsEvent)) continue;
       const write = writes.find(candidate => candidate.lane === lane);
       if (write && !this.retryTimers.has(lane)) {
         void this.sendWrite(write);
@@ -128,34 +181,36 @@ export class OfflineQueue {
     const { lane, method, url, body, hasSentAt } = write;
     const data = hasSentAt ? { ...body, sentAt: new Date() } : body;
     this.sendingLanes.add(lane);
-    await this.http
-      .request({ method, url, data })
-      .then(
-        response => this.completeWrite(write, response.data),
-        (error: ApiError) =>
-          shouldRetry(write, error)
-            ? this.scheduleRetry(lane)
-            : this.dropWrite(write, error)
-      )
-      .finally(() => {
-        this.sendingLanes.delete(lane);
-        this.sendNextWrite();
-      });
+    try {
+      const response = await this.http.request({ method, url, data });
+      // After a sign-out the write stays: its replay gives the account the result.
+      if (this.isOwnWrite(write)) this.completeWrite(write, response.data);
+    } catch (error) {
+      if (isRefusal(write, error)) this.dropWrite(write, error);
+      else if (this.isOwnWrite(write)) this.scheduleRetry(lane);
+    }
+    this.sendingLanes.delete(lane);
+    this.releaseSubmitters(other => !this.isOwnWrite(other));
+    this.sendNextWrite();
   }
 
-  private async completeWrite(write: QueuedWrite, response: unknown) {
+  private completeWrite(write: QueuedWrite, response: unknown): void {
     this.failureCounts.delete(write.lane);
-    // Listeners store the response first, so no state shows neither of the two.
-    this.sentWrites.emit({ write, response });
-    await this.removeWrites(({ id }) => id === write.id);
     this.takeSubmitter(write)?.resolve({ status: 'sent', response });
+    // Listeners store the response first, so no state shows neither of the two.
+    emitSafely(this.sentWrites, { write, response });
+    void this.saveWrites(({ id }) => id === write.id);
   }
 
-  private async dropWrite(write: QueuedWrite, error: ApiError) {
-    await this.removeWrites(({ id }) => id === write.id);
+  private dropWrite(write: QueuedWrite, error: ApiError): void {
+    this.failureCounts.delete(write.lane);
     const submitter = this.takeSubmitter(write);
-    if (submitter) submitter.reject(error);
-    else this.droppedWrites.emit({ write, error });
+    void this.saveWrites(({ id }) => id === write.id);
+    if (submitter) {
+      submitter.reject(error);
+    } else if (this.isOwnWrite(write) || !this.getUserId()) {
+      emitSafely(this.droppedWrites, { write, error });
+    }
   }
 
   private scheduleRetry(lane: Lane): void {
@@ -166,16 +221,21 @@ export class OfflineQueue {
       this.sendNextWrite();
     }, getRetryDelayMs(failureCount));
     this.retryTimers.set(lane, timer);
-    for (const write of this.store.getState().writes) {
-      if (LANES.indexOf(write.lane) >= LANES.indexOf(lane)) {
-        this.takeSubmitter(write)?.resolve({ status: 'queued' });
-      }
-    }
+    this.releaseSubmitters(
+      write => LANES.indexOf(write.lane) >= LANES.indexOf(lane)
+    );
   }
 
   private cancelRetry(lane: Lane): void {
     clearTimeout(this.retryTimers.get(lane));
     this.retryTimers.delete(lane);
+  }
+
+  /** Resolves the matching `submitWrite` calls as `queued`. */
+  private releaseSubmitters(predicate: WritePredicate): void {
+    for (const write of this.store.getState().writes.filter(predicate)) {
+      this.takeSubmitter(write)?.resolve({ status: 'queued' });
+    }
   }
 
   private takeSubmitter(write: QueuedWrite): Submitter | undefined {

@@ -1,12 +1,12 @@
 // A request that is stored before it is sent, and the rules for retrying it.
 
 import { z } from 'zod';
-import type { ApiError } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 
 /** In order of priority. Writes in one lane are sent in the order queued. */
 export const LANES = ['panic', 'safety', 'location', 'community'] as const;
 
-export const queuedWriteSchema = z.object({
+const queuedWriteSchema = z.object({
   id: z.string(),
   userId: z.string(),
   lane: z.enum(LANES),
@@ -24,16 +24,34 @@ export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 export type Lane = QueuedWrite['lane'];
 export type WriteRequest = Omit<QueuedWrite, 'id' | 'userId' | 'queuedAtMs'>;
 
+/** An unreadable write is skipped, so that it cannot take the others with it. */
+export const storedQueueSchema = z.object({
+  writes: z
+    .array(queuedWriteSchema.nullable().catch(null))
+    .transform(writes => writes.filter(write => write !== null)),
+});
+
+const EVENT_START_URL_PATTERN =
+  /^\/(panic-alerts|share-sessions|trips\/[^/]+\/start)(\?|$)/;
 const SAFETY_RETRY_STATUSES = [401, 408, 429];
 // Short enough that a write leaves within 30 s of an unnoticed reconnection.
 const MAX_RETRY_DELAY_MS = 15_000;
 
-export function shouldRetry(write: QueuedWrite, error: ApiError): boolean {
-  if (error.isTransient) return true;
+/** Only a refusal by the server drops a write; every other failure is retried. */
+export function isRefusal(
+  write: QueuedWrite,
+  error: unknown
+): error is ApiError {
+  if (!(error instanceof ApiError) || error.isTransient) return false;
   return (
-    write.lane !== 'community' &&
-    SAFETY_RETRY_STATUSES.some(status => status === error.status)
+    write.lane === 'community' ||
+    !SAFETY_RETRY_STATUSES.some(status => status === error.status)
   );
+}
+
+/** Whether the write starts a panic alert, a trip or a share. */
+export function startsEvent({ url }: QueuedWrite): boolean {
+  return EVENT_START_URL_PATTERN.test(url);
 }
 
 export function getRetryDelayMs(failureCount: number): number {
