@@ -1,7 +1,106 @@
+// The one background tracking service. Each feature states its demand, also at
+// launch from its own stored state, which restores tracking after a restart.
+
+import { createStore } from 'zustand/vanilla';
+import type { LocationFix } from '../domain/locationFix';
+import { getUploadIntervalMs } from '../domain/trail';
+import { isLocationWrite } from '../services/api/locationPoints';
+import type { Schemas } from '../services/api/types';
+import { PointUploader } from '../services/tracking/PointUploader';
 import type { CoreServices } from './coreServices';
 
 export type Tracking = Awaited<ReturnType<typeof loadTracking>>;
 
-export async function loadTracking(_core: CoreServices) {
-  return {};
+// The text of the system's notification. The first source with a demand wins.
+const TASK_DESCRIPTIONS = {
+  panic: 'SOS is active.',
+  panicCountdown: 'An SOS is about to be sent.',
+  trip: 'Your trip is in progress.',
+  share: 'You’re sharing your movement.',
+  navigation: 'Navigation is on.',
+};
+
+export type TrackingSource = keyof typeof TASK_DESCRIPTIONS;
+
+const SOURCES = Object.keys(TASK_DESCRIPTIONS) as TrackingSource[];
+const NO_DEMANDS: Record<TrackingSource, boolean> = {
+  panic: false,
+  panicCountdown: false,
+  trip: false,
+  share: false,
+  navigation: false,
+};
+const BATTERY_READ_INTERVAL_MS = 60_000;
+
+export async function loadTracking(core: CoreServices) {
+  const { device, location, offlineQueue, queryClient, session, systemStatus } =
+    core;
+  const store = createStore(() => ({ demands: NO_DEMANDS }));
+  const uploader = new PointUploader(offlineQueue);
+  let taskDescription: string | null = null;
+  let batteryPercent: number | null = null;
+  let batteryReadAtMs = 0;
+
+  async function readBattery(): Promise<void> {
+    batteryReadAtMs = Date.now();
+    batteryPercent = await device.battery.getBatteryPercent().catch(() => null);
+  }
+
+  function updateBackgroundTask(): void {
+    const { demands } = store.getState();
+    const { permissions } = systemStatus.store.getState();
+    const source = SOURCES.find(candidate => demands[candidate]);
+    const description =
+      source && permissions.location === 'granted'
+        ? TASK_DESCRIPTIONS[source]
+        : null;
+    location.setNeededInBackground(source !== undefined);
+    if (description === taskDescription) return;
+    taskDescription = description;
+    if (description === null) {
+      device.backgroundTask.stopTask().catch(console.error);
+      return;
+    }
+    // After a refusal, the next status change, such as the return to the
+    // foreground, finds the description different and starts the task again.
+    device.backgroundTask.startTask(description).catch(() => {
+      if (taskDescription === description) taskDescription = 'refused';
+    });
+  }
+
+  function handleFix(fix: LocationFix): void {
+    if (Math.abs(Date.now() - batteryReadAtMs) >= BATTERY_READ_INTERVAL_MS) {
+      void readBattery();
+    }
+    const intervalMs = getUploadIntervalMs(store.getState().demands, fix);
+    if (intervalMs === null) uploader.discardPoints();
+    else uploader.addFix(fix, batteryPercent, intervalMs);
+  }
+
+  /** Only `panic`, `trip` and `share` upload points. */
+  function setDemand(source: TrackingSource, isActive: boolean): void {
+    const { demands } = store.getState();
+    if (demands[source] === isActive) return;
+    if (isActive) uploader.uploadNextFix();
+    store.setState({ demands: { ...demands, [source]: isActive } });
+  }
+
+  store.subscribe(updateBackgroundTask);
+  systemStatus.store.subscribe(updateBackgroundTask);
+  location.fixes.subscribe(handleFix);
+  session.runWhileSignedIn(() => () => {
+    uploader.discardPoints();
+    store.setState({ demands: NO_DEMANDS });
+  });
+
+  // The event ended elsewhere. Its store ends the demand once it has refetched.
+  offlineQueue.sentWrites.subscribe(({ write, response }) => {
+    if (!isLocationWrite(write)) return;
+    if ((response as Schemas['LocationBatchResponse']).isTracking) return;
+    void queryClient.invalidateQueries({ queryKey: ['activity'] });
+  });
+
+  void readBattery();
+
+  return { store, setDemand, getBatteryPercent: () => batteryPercent };
 }

@@ -1,0 +1,84 @@
+// One row of a RecipientList.
+
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CHANNELS } from '../../domain/contacts';
+import {
+  getFailureExplanation,
+  isAllClear,
+  type Delivery,
+  type Recipient,
+} from '../../domain/deliveries';
+import { spacing } from '../../theme/metrics';
+import { Button } from '../controls/Button';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { Avatar } from '../text/Avatar';
+import { DeliveryBadge } from './DeliveryBadge';
+import { RecipientStatus } from './RecipientStatus';
+
+interface RecipientRowProps {
+  recipient: Recipient;
+  deliveries: Delivery[];
+  onResend: (deliveryIds: string[]) => void;
+  action?: ReactNode;
+}
+
+export function RecipientRow({
+  recipient,
+  deliveries,
+  onResend,
+  action,
+}: RecipientRowProps) {
+  const sortedDeliveries = CHANNELS.flatMap(channel =>
+    deliveries.filter(delivery => delivery.channel === channel)
+  );
+  const failedIds = deliveries
+    .filter(({ state }) => state === 'failed')
+    .map(({ id }) => id);
+  const explanation = getFailureExplanation(deliveries);
+  // "Seen" refers to the alert, and would be read as "seen the all-clear".
+  const hasStatus = !deliveries.some(isAllClear);
+
+  return (
+    <Row style={styles.row}>
+      <Column isFlexible gap="s">
+        <Row>
+          <Avatar name={recipient.name} size={28} />
+          <Row wraps justify="space-between" style={styles.heading}>
+            <AppText variant="row">{recipient.name}</AppText>
+            {hasStatus && <RecipientStatus recipient={recipient} />}
+          </Row>
+        </Row>
+        <Row wraps gap="xs">
+          {sortedDeliveries.map(delivery => (
+            <DeliveryBadge key={delivery.id} delivery={delivery} />
+          ))}
+        </Row>
+        {explanation && (
+          <AppText variant="detail" color="textSecondary">
+            {explanation}
+          </AppText>
+        )}
+        {failedIds.length > 0 && (
+          <Button
+            label="Send again"
+            accessibilityLabel={`Send again to ${recipient.name}`}
+            icon={RefreshCw}
+            variant="secondary"
+            size="small"
+            onPress={() => onResend(failedIds)}
+          />
+        )}
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
+  heading: { flex: 1, rowGap: 0 },
+});
