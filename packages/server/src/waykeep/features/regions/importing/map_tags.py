@@ -41,7 +41,7 @@ PLACE_LABEL_CLASSES = {
 }
 NATURAL_LABEL_CLASSES = {
     ("place", "sea"): ("sea", 3),
-    ("natural", "bay"): ("bay", 12),
+    ("natural", "bay"): ("bay", 13),
     ("natural", "strait"): ("bay", 11),
     ("leisure", "marina"): ("dock", 13),
     ("harbour", "yes"): ("dock", 13),

@@ -5,20 +5,21 @@ SELECT *, ST_Dimension(geometry) = 2 AS is_area, ST_SetSRID(geometry, 4326)::geo
 FROM staged_places
 WHERE category <> 'street';
 
-CREATE INDEX ON candidate_places USING gist (shape);
-ANALYZE candidate_places;
+CREATE INDEX ON candidate_places USING gist (geometry);
+ANALYZE candidate_places (category);
 
 -- A place that is mapped twice, usually as a point and as a building, is listed once. A real name
 -- is preferred to a generic one, then a specific category, then a point to an area.
 DELETE FROM candidate_places AS duplicate
 USING candidate_places AS retained
-WHERE ST_DWithin(duplicate.shape, retained.shape, 100, false)
+WHERE duplicate.geometry && ST_Expand(retained.geometry, 0.002)
     AND (retained.has_generic_name, retained.category = 'other', retained.is_area, retained.id)
         < (duplicate.has_generic_name, duplicate.category = 'other', duplicate.is_area, duplicate.id)
     AND CASE
         -- Stops and car park entrances repeat one name, and a plain building repeats its tenant's.
         WHEN duplicate.name = retained.name AND duplicate.category IN ('transit', 'parking', 'other')
             THEN duplicate.category IN (retained.category, 'other')
+                AND ST_DWithin(duplicate.shape, retained.shape, 100, false)
         WHEN duplicate.category <> retained.category THEN false
         WHEN duplicate.has_generic_name OR lower(duplicate.name) = lower(retained.name)
             THEN ST_DWithin(duplicate.shape, retained.shape, 30, false)
