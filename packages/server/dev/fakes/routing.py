@@ -1,9 +1,9 @@
-import math
 from collections.abc import Collection, Sequence
 from pathlib import Path
 from uuid import UUID
 
 from waykeep.core.geometry import Coordinates
+from waykeep.features.hazards.areas import estimate_distance_meters
 from waykeep.gateways.routing import (
     Maneuver,
     Route,
@@ -13,18 +13,15 @@ from waykeep.gateways.routing import (
     TripMode,
 )
 
-METERS_PER_DEGREE = 111_195
 METERS_PER_SECOND_BY_MODE = {TripMode.DRIVE: 10.0, TripMode.BUS: 8.0, TripMode.WALK: 1.4}
 
 
 def estimate_straight_line(
     origin: Coordinates, destination: Coordinates, mode: TripMode
 ) -> TravelEstimate:
-    distance_meters = METERS_PER_DEGREE * math.hypot(
-        destination.lat - origin.lat,
-        (destination.lng - origin.lng) * math.cos(math.radians(origin.lat)),
-    )
-    return TravelEstimate(distance_meters, distance_meters / METERS_PER_SECOND_BY_MODE[mode])
+    distance_meters = estimate_distance_meters(origin, destination)
+    duration_seconds = distance_meters / METERS_PER_SECOND_BY_MODE[mode]
+    return TravelEstimate(distance_meters, duration_seconds, end=destination)
 
 
 def build_step(
@@ -66,7 +63,9 @@ class FakeRoutingService:
             geometry=[(origin.lng, origin.lat), (destination.lng, destination.lat)],
             steps=[
                 build_step(Maneuver.DEPART, 0, travel, "Head towards your destination"),
-                build_step(Maneuver.ARRIVE, 1, TravelEstimate(0, 0), "You have arrived"),
+                build_step(
+                    Maneuver.ARRIVE, 1, TravelEstimate(0, 0, destination), "You have arrived"
+                ),
             ],
         )
 

@@ -12,6 +12,9 @@ from waykeep.core.geometry import Coordinates
 # Longitude, then latitude, as in GeoJSON.
 Position = tuple[float, float]
 
+# A route starts and ends on the nearest road, if that is within this distance.
+MAX_SNAP_DISTANCE_METERS = 1000
+
 
 class TripMode(StrEnum):
     DRIVE = "drive"
@@ -88,6 +91,8 @@ class RouteParameters:
 class TravelEstimate:
     distance_meters: float
     duration_seconds: float
+    # The point of a road that is nearest to the destination, at any distance from it.
+    end: Coordinates
 
 
 class NoRouteError(Exception):

@@ -12,6 +12,7 @@ from valhalla import ValhallaError
 from waykeep.core.config import Settings
 from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import (
+    MAX_SNAP_DISTANCE_METERS,
     NoRouteError,
     OutsideGraphError,
     Route,
@@ -21,11 +22,9 @@ from waykeep.gateways.routing import (
 )
 from waykeep.gateways.valhalla_actors import Action, ActorPool
 from waykeep.gateways.valhalla_graphs import build_graph_directory
-from waykeep.gateways.valhalla_responses import parse_matrix_cell, parse_route, parse_shape
+from waykeep.gateways.valhalla_responses import parse_matrix, parse_route, parse_shape
 
 COSTINGS_BY_MODE = {TripMode.DRIVE: "auto", TripMode.BUS: "bus", TripMode.WALK: "pedestrian"}
-# A point that is farther than this from every road is outside the covered area.
-MAX_SNAP_DISTANCE_METERS = 1000
 MAX_PENALIZED_ROAD_COUNT = 100
 WALKING_SPEED_KMH = 5
 
@@ -96,10 +95,9 @@ class ValhallaRoutingService:
     ) -> list[TravelEstimate | None]:
         request = build_matrix_request(origin, destinations, mode)
         try:
-            (cells,) = self.run_action(graph_id, "matrix", request)["sources_to_targets"]
+            return parse_matrix(self.run_action(graph_id, "matrix", request), mode)
         except NoRouteError:
             return [None] * len(destinations)
-        return [parse_matrix_cell(cell, mode) for cell in cells]
 
     def compute_cost_factors(
         self, graph_id: UUID, parameters: RouteParameters

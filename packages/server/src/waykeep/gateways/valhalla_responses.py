@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import accumulate
 from typing import Any
 
+from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import Maneuver, Position, Route, RouteStep, TravelEstimate, TripMode
 
 POLYLINE_UNITS_PER_DEGREE = 1_000_000
@@ -65,10 +66,18 @@ def merge_roundabout_steps(entry_step: RouteStep, exit_step: RouteStep) -> Route
     )
 
 
-def parse_matrix_cell(cell: dict[str, Any], mode: TripMode) -> TravelEstimate | None:
-    if cell["time"] is None:
-        return None
-    return TravelEstimate(convert_to_meters(cell["distance"]), adjust_duration(cell["time"], mode))
+def parse_matrix(response: dict[str, Any], mode: TripMode) -> list[TravelEstimate | None]:
+    (cells,) = response["sources_to_targets"]
+    return [
+        TravelEstimate(
+            distance_meters=convert_to_meters(cell["distance"]),
+            duration_seconds=adjust_duration(cell["time"], mode),
+            end=Coordinates(lat=target["lat"], lng=target["lon"]),
+        )
+        if cell["time"] is not None
+        else None
+        for cell, target in zip(cells, response["targets"], strict=True)
+    ]
 
 
 def adjust_duration(seconds: float, mode: TripMode) -> float:

@@ -1,15 +1,15 @@
 """The nearest amenities of a category, with the travel to each."""
 
-from dataclasses import asdict
-
 from sqlalchemy import func, select
 
 from waykeep.core.database import db
 from waykeep.core.geometry import Coordinates, build_point
+from waykeep.features.hazards.areas import estimate_distance_meters
 from waykeep.features.places.models import Place, PlaceCategory
 from waykeep.features.places.schemas import PlaceSummary
 from waykeep.features.routing.engine import get_covering_graph_id, use_routing_engine
 from waykeep.features.routing.schemas import AmenityQuery, AmenityResponse
+from waykeep.gateways.routing import MAX_SNAP_DISTANCE_METERS
 
 MAX_AMENITY_COUNT = 15
 SEARCH_RADIUS_METERS = 100_000
@@ -24,9 +24,13 @@ def list_amenities(query: AmenityQuery) -> list[AmenityResponse]:
     with use_routing_engine() as engine:
         estimates = engine.estimate_travel(graph_id, query, destinations, query.mode)
     amenities = [
-        AmenityResponse(**dict(place), **asdict(estimate))
+        AmenityResponse(
+            **dict(place),
+            distance_meters=estimate.distance_meters,
+            duration_seconds=estimate.duration_seconds,
+        )
         for place, estimate in zip(places, estimates, strict=True)
-        if estimate
+        if estimate and estimate_distance_meters(place, estimate.end) <= MAX_SNAP_DISTANCE_METERS
     ]
     return sorted(amenities, key=lambda amenity: amenity.distance_meters)
 
