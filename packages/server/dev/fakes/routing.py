@@ -2,8 +2,8 @@ from collections.abc import Collection, Sequence
 from pathlib import Path
 from uuid import UUID
 
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
-from waykeep.features.hazards.areas import estimate_distance_meters
 from waykeep.gateways.routing import (
     Maneuver,
     Route,
@@ -19,7 +19,7 @@ METERS_PER_SECOND_BY_MODE = {TripMode.DRIVE: 10.0, TripMode.BUS: 8.0, TripMode.W
 def estimate_straight_line(
     origin: Coordinates, destination: Coordinates, mode: TripMode
 ) -> TravelEstimate:
-    distance_meters = estimate_distance_meters(origin, destination)
+    distance_meters = calculate_distance_meters(origin, destination)
     duration_seconds = distance_meters / METERS_PER_SECOND_BY_MODE[mode]
     return TravelEstimate(distance_meters, duration_seconds, end=destination)
 

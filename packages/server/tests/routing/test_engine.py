@@ -1,4 +1,5 @@
 import threading
+from contextlib import ExitStack
 from dataclasses import replace
 from uuid import uuid4
 
@@ -11,6 +12,7 @@ from tests.routing.town import MAIN_STREET_EAST, WEST_END
 from waykeep.core.database import db
 from waykeep.features.regions.importing.importer import ImportOptions, import_region
 from waykeep.features.regions.models import DrivingSide
+from waykeep.features.routing import engine
 from waykeep.gateways.valhalla import ValhallaRoutingService
 
 
@@ -41,6 +43,17 @@ def test_valhalla_runs_on_another_native_thread(record_during_route):
 @pytest.mark.usefixtures("town")
 def test_no_database_connection_is_held_during_a_route(record_during_route):
     assert record_during_route(db.engine.pool.checkedout) == 0
+
+
+@pytest.mark.usefixtures("town")
+def test_request_is_refused_while_routing_stays_busy(request_routes, monkeypatch):
+    monkeypatch.setattr(engine, "CAPACITY_TIMEOUT_SECONDS", 0)
+
+    with ExitStack() as stack:
+        for _ in range(engine.MAX_CONCURRENT_REQUEST_COUNT):
+            stack.enter_context(engine.reserve_routing_capacity())
+
+        assert request_routes(WEST_END, MAIN_STREET_EAST)["code"] == "routing_unavailable"
 
 
 def test_route_without_a_region_is_an_error(request_routes):

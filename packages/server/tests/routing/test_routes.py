@@ -5,6 +5,7 @@ import pytest
 from tests.factories.extracts import locate
 from tests.routing.town import (
     BELOW_UPPER_STREET,
+    BEYOND_SQUARE,
     EAST_LANE,
     ISLAND_ROAD,
     MAIN_STREET_EAST,
@@ -80,6 +81,12 @@ def test_walk_ignores_one_way_streets(request_routes):
     (route,) = request_routes(MAIN_STREET_EAST, EAST_LANE, mode="walk")["items"]
 
     assert route["distanceMeters"] == pytest.approx(350, rel=0.01)
+
+
+def test_walk_crosses_a_pedestrian_square(request_routes):
+    response = request_routes(WEST_END, BEYOND_SQUARE, mode="walk")
+
+    assert "Town Square" in list_step_values(response, "streetName")
 
 
 def test_drive_obeys_a_turn_restriction(request_routes):

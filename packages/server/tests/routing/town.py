@@ -4,8 +4,8 @@ Long Lane                 Upper Street
  +---+               +-------------------+               North Road
  |   |     West Lane |                   v East Lane         |
 -+---+---------------+---------+---------+------------------( )---- East Road
-     Main Street               | South Lane (no left turn)   |
-                                                         South Road
+<>   Main Street               | South Lane (no left turn)   |
+ | Town Square                                           South Road
       ------ Island Road
 """
 
@@ -20,6 +20,7 @@ MAIN_STREET_EAST = (1700, 0)
 SOUTH_LANE = (1000, -250)
 NORTH_ROAD = (2030, 400)
 ISLAND_ROAD = (0, -3000)
+BEYOND_SQUARE = (-1000, -400)
 OPEN_SEA = (2000, -2000)
 
 
@@ -41,5 +42,8 @@ def build_town():
     town.add_road("South Road", (2030, -30), (2030, -500))
     town.add_road("East Road", (2060, 0), (2500, 0))
     town.add_road("North Road", (2030, 30), (2030, 500))
+    square = [(-1000, 0), (-1100, -50), (-1000, -100), (-900, -50), (-1000, 0)]
+    town.add_road("Town Square", *square, highway="pedestrian", area="yes")
+    town.add_road("Garden Path", (-1000, -100), BEYOND_SQUARE, highway="footway")
     town.add_road("Island Road", (-200, -3000), (200, -3000))
     return town

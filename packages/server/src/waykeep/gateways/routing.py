@@ -103,8 +103,8 @@ class OutsideGraphError(Exception):
     """The graph has no road near one of the points."""
 
 
-class RoutingUnavailableError(Exception):
-    """The graph is missing, or the engine is overloaded."""
+class MissingGraphError(Exception):
+    """This host has not built the graph."""
 
 
 class GraphBuildError(Exception):

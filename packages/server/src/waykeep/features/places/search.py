@@ -37,6 +37,7 @@ ABBREVIATIONS = {
 }
 
 # Each branch keeps only its nearest matches, which bounds the work for a common prefix.
+# Localities are too sparse for a nearest-neighbour index scan, which "+ 0" rules out.
 CANDIDATES_QUERY = text("""
     WITH matches AS NOT MATERIALIZED (
         SELECT *, location <-> geography(ST_Point(:lng, :lat)) AS distance_meters
@@ -48,7 +49,7 @@ CANDIDATES_QUERY = text("""
             ORDER BY distance_meters LIMIT 30)
         UNION ALL
         (SELECT * FROM matches WHERE name_words @@ CAST(:prefixes AS tsquery)
-            AND category = 'locality' ORDER BY distance_meters LIMIT 5)
+            AND category = 'locality' ORDER BY distance_meters + 0 LIMIT 5)
         UNION ALL
         (SELECT * FROM matches WHERE all_words @@ CAST(:prefixes AS tsquery)
             ORDER BY distance_meters LIMIT 15)

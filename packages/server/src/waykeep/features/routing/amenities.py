@@ -3,11 +3,15 @@
 from sqlalchemy import func, select
 
 from waykeep.core.database import db
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates, build_point
-from waykeep.features.hazards.areas import estimate_distance_meters
 from waykeep.features.places.models import Place, PlaceCategory
 from waykeep.features.places.schemas import PlaceSummary
-from waykeep.features.routing.engine import get_covering_graph_id, use_routing_engine
+from waykeep.features.routing.engine import (
+    get_covering_graph_id,
+    reserve_routing_capacity,
+    use_routing_engine,
+)
 from waykeep.features.routing.schemas import AmenityQuery, AmenityResponse
 from waykeep.gateways.routing import MAX_SNAP_DISTANCE_METERS
 
@@ -15,6 +19,7 @@ MAX_AMENITY_COUNT = 15
 SEARCH_RADIUS_METERS = 100_000
 
 
+@reserve_routing_capacity()
 def list_amenities(query: AmenityQuery) -> list[AmenityResponse]:
     graph_id = get_covering_graph_id(query)
     places = list_nearest_places(PlaceCategory(query.category), query)
@@ -30,7 +35,7 @@ def list_amenities(query: AmenityQuery) -> list[AmenityResponse]:
             duration_seconds=estimate.duration_seconds,
         )
         for place, estimate in zip(places, estimates, strict=True)
-        if estimate and estimate_distance_meters(place, estimate.end) <= MAX_SNAP_DISTANCE_METERS
+        if estimate and calculate_distance_meters(place, estimate.end) <= MAX_SNAP_DISTANCE_METERS
     ]
     return sorted(amenities, key=lambda amenity: amenity.distance_meters)
 

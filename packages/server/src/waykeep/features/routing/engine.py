@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from threading import BoundedSemaphore
 from uuid import UUID
 
 from waykeep.core.database import db
@@ -10,14 +11,39 @@ from waykeep.core.geometry import Coordinates
 from waykeep.dependencies import get_dependencies
 from waykeep.features.regions.service import get_region
 from waykeep.gateways.routing import (
+    MissingGraphError,
     NoRouteError,
     OutsideGraphError,
     RoutingService,
-    RoutingUnavailableError,
 )
 
 # Wider than the engine's own limit, which decides for a point near the region's edge.
 BOUNDS_MARGIN_DEGREES = 0.05
+# Per process. The others wait, which leaves the event loop and the processors free for alerts.
+MAX_CONCURRENT_REQUEST_COUNT = 2
+CAPACITY_TIMEOUT_SECONDS = 8
+
+capacity = BoundedSemaphore(MAX_CONCURRENT_REQUEST_COUNT)
+
+
+def release_database_connection() -> None:
+    """End the read transaction, so that slow routes cannot exhaust the connection pool."""
+    db.session.commit()
+
+
+@contextmanager
+def reserve_routing_capacity() -> Iterator[None]:
+    if not capacity.acquire(blocking=False):
+        release_database_connection()
+        if not capacity.acquire(timeout=CAPACITY_TIMEOUT_SECONDS):
+            raise UnavailableError(
+                "routing_unavailable",
+                f"routing stayed busy for timeout_seconds={CAPACITY_TIMEOUT_SECONDS}",
+            )
+    try:
+        yield
+    finally:
+        capacity.release()
 
 
 def get_covering_graph_id(*points: Coordinates) -> UUID:
@@ -37,13 +63,12 @@ def get_covering_graph_id(*points: Coordinates) -> UUID:
 
 @contextmanager
 def use_routing_engine() -> Iterator[RoutingService]:
-    # Returns the connection to the pool, which slow routes would otherwise exhaust.
-    db.session.commit()
+    release_database_connection()
     try:
         yield get_dependencies().routing_service
     except NoRouteError as error:
         raise NotFoundError(str(error), code="no_route") from error
     except OutsideGraphError as error:
         raise NotFoundError(str(error), code="outside_covered_area") from error
-    except RoutingUnavailableError as error:
+    except MissingGraphError as error:
         raise UnavailableError("routing_unavailable", str(error)) from error

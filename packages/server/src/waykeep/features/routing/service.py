@@ -1,7 +1,7 @@
 from collections import Counter, defaultdict
 
 from waykeep.features.hazards.models import HazardType
-from waykeep.features.routing.engine import get_covering_graph_id
+from waykeep.features.routing.engine import get_covering_graph_id, reserve_routing_capacity
 from waykeep.features.routing.hazard_avoidance import (
     AssessedRoute,
     RouteHazard,
@@ -18,6 +18,7 @@ from waykeep.features.routing.schemas import (
 from waykeep.gateways.routing import Route, RouteParameters
 
 
+@reserve_routing_capacity()
 def compute_routes(request: RouteRequest) -> list[RouteResponse]:
     graph_id = get_covering_graph_id(request.origin, request.destination)
     parameters = RouteParameters(

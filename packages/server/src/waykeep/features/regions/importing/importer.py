@@ -37,9 +37,9 @@ IMPORTED_MODELS = (
     Locality,
 )
 # The share of the progress bar that each stage fills, close to its share of the time.
-LOADING_PERCENT = 40
+LOADING_PERCENT = 35
 INDEXING_PERCENT = 20
-GRAPH_PERCENT = 40
+GRAPH_PERCENT = 45
 PROGRESS_FORMAT = "{desc:<26} {percentage:3.0f}% |{bar}| {elapsed}"
 
 BOUNDS_QUERY = text("""

@@ -58,6 +58,9 @@ def write_roads(writer: osmium.SimpleWriter, region: Region) -> None:
     ways = select(RoadWay.id, RoadWay.node_ids, RoadWay.tags).order_by(RoadWay.id)
     way_id = 0
     for way_id, node_ids, tags in db.session.execute(ways, execution_options=STREAMING_OPTIONS):
+        if tags.get("highway") == "pedestrian":
+            # Valhalla leaves areas out of the graph. As a line, a square's outline is walkable.
+            tags.pop("area", None)
         writer.add_way(mutable.Way(id=way_id, nodes=node_ids, tags=tags))
     boundary_way_id = way_id + 1
     writer.add_way(mutable.Way(id=boundary_way_id, nodes=[*corners, min(corners)]))
