@@ -1,0 +1,90 @@
+// One route to choose: its duration, distance and hazards.
+
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Row';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { formatDistance, formatTravelTime } from '../../../domain/formatting';
+import { formatHazardTotal } from '../../../domain/routeComparison';
+import { useSetting } from '../../../hooks/useSetting';
+import type { Route, RouteKind } from '../../../services/api/routes';
+import { spacing } from '../../../theme/metrics';
+
+export const ROUTE_KIND_LABELS: Record<RouteKind, string> = {
+  fastest: 'Fastest',
+  fewerHazards: 'Fewer hazards',
+};
+
+export const ROUTE_CARD_HEIGHT = 88;
+
+interface RouteCardProps {
+  route: Route;
+  isSelected: boolean;
+  /** The only card has room for the name of its main street. */
+  isOnlyRoute: boolean;
+  onPress: () => void;
+}
+
+export function RouteCard({
+  route,
+  isSelected,
+  isOnlyRoute,
+  onPress,
+}: RouteCardProps) {
+  const [units] = useSetting('units');
+  const kindLabel = ROUTE_KIND_LABELS[route.kind];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchArea}
+    >
+      <Card
+        isPadded={false}
+        isSelected={isSelected}
+        style={[styles.card, isSelected && styles.selectedCard]}
+      >
+        <Row gap="xs" justify="space-between">
+          <AppText
+            variant="detail"
+            weight="semiBold"
+            color={isSelected ? 'accent' : 'textSecondary'}
+          >
+            {isOnlyRoute && route.mainStreetName
+              ? `${kindLabel} · via ${route.mainStreetName}`
+              : kindLabel}
+          </AppText>
+          {isSelected && <Icon icon={CircleCheck} size={18} color="accent" />}
+        </Row>
+        <AppText variant="title">
+          {formatTravelTime(route.durationSeconds)}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {formatDistance(route.distanceMeters, units)} ·{' '}
+          {formatHazardTotal(route.passedHazards)}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    gap: 1,
+    minHeight: ROUTE_CARD_HEIGHT,
+    paddingHorizontal: spacing.m + 1,
+    paddingVertical: spacing.s + 3,
+  },
+  // The padding gives up what the border gains, so the text does not move.
+  selectedCard: {
+    borderWidth: 2,
+    paddingHorizontal: spacing.m,
+    paddingVertical: spacing.s + 2,
+  },
+});

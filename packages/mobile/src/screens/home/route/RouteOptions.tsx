@@ -1,0 +1,90 @@
+// The routes to choose from, or why there is none.
+
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Notice, type NoticeProps } from '../../../components/feedback/Notice';
+import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { AppText } from '../../../components/text/AppText';
+import { usePalette } from '../../../context/PaletteContext';
+import { hasErrorCode } from '../../../services/api/ApiError';
+import { getErrorMessage } from '../../../services/api/errorMessages';
+import { spacing } from '../../../theme/metrics';
+import { ROUTE_CARD_HEIGHT, RouteCard } from './RouteCard';
+import { BUS_ESTIMATE_NOTE } from './tripModes';
+import type { RoutePreview } from './useRoutePreview';
+
+/** Offers a retry only where the same request may succeed. */
+export function describeRoutingError(
+  error: unknown,
+  onRetry: () => void
+): NoticeProps {
+  const message = getErrorMessage(error);
+  if (hasErrorCode(error, 'no_route')) {
+    return { icon: RouteOff, title: 'No route found', message };
+  }
+  if (hasErrorCode(error, 'outside_covered_area')) {
+    return { icon: MapPinOff, title: 'Outside the covered area', message };
+  }
+  const action = { label: 'Try again', onPress: onRetry };
+  return hasErrorCode(error, 'network_error')
+    ? { icon: WifiOff, title: 'No connection', message, action }
+    : { icon: CloudAlert, title: 'Couldn’t load this', message, action };
+}
+
+export function RouteOptions({ preview }: { preview: RoutePreview }) {
+  const { mode, routes, selectedRoute, isLoading, error } = preview;
+  const palette = usePalette();
+
+  if (isLoading) {
+    return (
+      <Card role="status" isPadded={false} style={styles.loadingCard}>
+        <ActivityIndicator aria-hidden color={palette.accent} />
+        <AppText variant="compact" color="textSecondary">
+          Finding routes…
+        </AppText>
+      </Card>
+    );
+  }
+  if (error) {
+    return (
+      <Notice tone="warning" {...describeRoutingError(error, preview.retry)} />
+    );
+  }
+  if (routes.length === 0) return null;
+
+  return (
+    <Column gap="s">
+      <Row role="radiogroup" aria-label="Routes" gap="m" align="stretch">
+        {routes.map(route => (
+          <RouteCard
+            key={route.kind}
+            route={route}
+            isSelected={route === selectedRoute}
+            isOnlyRoute={routes.length === 1}
+            onPress={() => preview.selectRoute(route.kind)}
+          />
+        ))}
+      </Row>
+      {mode === 'bus' && (
+        <AppText variant="detail" color="textSecondary">
+          {BUS_ESTIMATE_NOTE}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  loadingCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.m,
+    minHeight: ROUTE_CARD_HEIGHT,
+  },
+});

@@ -1,0 +1,73 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../../../context/ServicesContext';
+import type { Coordinates } from '../../../domain/geometry';
+import {
+  fetchRoutes,
+  type Route,
+  type RouteKind,
+  type TripMode,
+} from '../../../services/api/routes';
+
+interface RouteEndpoints {
+  origin: Coordinates | null;
+  destination: Coordinates | null;
+}
+
+interface RoutePreviewOptions extends RouteEndpoints {
+  mode: TripMode;
+  initialKind?: RouteKind;
+}
+
+export type RoutePreview = ReturnType<typeof useRoutePreview>;
+
+const NO_ROUTES: Route[] = [];
+
+function useRoutes(endpoints: RouteEndpoints, mode: TripMode) {
+  const { http } = useServices();
+  const [origin, destination] = [endpoints.origin, endpoints.destination].map(
+    point => point && { lat: point.lat, lng: point.lng }
+  );
+  return useQuery({
+    queryKey: ['routes', mode, origin, destination],
+    queryFn:
+      origin && destination
+        ? () => fetchRoutes(http, { origin, destination, mode })
+        : skipToken,
+  });
+}
+
+/** The routes between two points in `mode`, and the duration in every mode. */
+export function useRoutePreview({
+  mode,
+  initialKind = 'fastest',
+  ...endpoints
+}: RoutePreviewOptions) {
+  const [selectedKind, selectRoute] = useState(initialKind);
+  const queries = {
+    drive: useRoutes(endpoints, 'drive'),
+    bus: useRoutes(endpoints, 'bus'),
+    walk: useRoutes(endpoints, 'walk'),
+  };
+
+  function getSelectedRoute(tripMode: TripMode): Route | undefined {
+    const routes = queries[tripMode].data;
+    return routes?.find(route => route.kind === selectedKind) ?? routes?.[0];
+  }
+
+  const { data, error, isFetching } = queries[mode];
+  return {
+    mode,
+    routes: data ?? NO_ROUTES,
+    selectedRoute: getSelectedRoute(mode),
+    selectRoute,
+    durationsByMode: {
+      drive: getSelectedRoute('drive')?.durationSeconds,
+      bus: getSelectedRoute('bus')?.durationSeconds,
+      walk: getSelectedRoute('walk')?.durationSeconds,
+    },
+    isLoading: !data && isFetching,
+    error: data ? null : error,
+    retry: () => Object.values(queries).forEach(query => void query.refetch()),
+  };
+}
