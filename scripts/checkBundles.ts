@@ -34,7 +34,7 @@ function checkBundle(platform: string, outputDirectory: string): void {
       ...[REACT_NATIVE_CLI, 'bundle', '--platform', platform],
       ...['--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
-      ...['--max-workers', '2'],
+      ...['--assets-dest', outputDirectory, '--max-workers', '2'],
     ],
     { cwd: MOBILE_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] }
   );
@@ -50,6 +50,9 @@ function checkBundle(platform: string, outputDirectory: string): void {
   const { sources }: { sources: string[] } = JSON.parse(
     readText(sourceMapPath)
   );
+  if (!sources.includes(path.join(MOBILE_DIRECTORY, 'index.js'))) {
+    throw new Error('The source map does not list modules by absolute path');
+  }
   console.log(
     `${platform}: ${sources.length} modules, ${formatFileSize(bundlePath)} of JavaScript, ` +
       `${formatFileSize(bytecodePath)} of Hermes bytecode`
