@@ -1,4 +1,5 @@
 import { useServices } from '../../context/ServicesContext';
+import { formatList } from '../../domain/formatting';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import {
@@ -9,15 +10,24 @@ import {
 
 export function useSignOut() {
   const { feedback, http, offlineQueue, session, tracking } = useServices();
+  const { id } = useUser();
 
   function getConsequences(): string {
     const { panic, trip, share } = tracking.store.getState().demands;
+    const unsentWrites = offlineQueue
+      .getPendingWrites()
+      .filter(write => write.lane !== 'location');
+    const unsentDescriptions = [
+      ...new Set(
+        unsentWrites.map(write => write.description.replace(/^Your/, 'your'))
+      ),
+    ];
     return [
       'SOS and hazard warnings won’t work on this phone until you sign in again.',
       (panic || trip || share) &&
         'Your SOS, trip or share stays open, but your location stops updating and you can’t check in.',
-      offlineQueue.getPendingWrites().length > 0 &&
-        'Anything that hasn’t been sent yet waits until you sign in here again.',
+      unsentDescriptions.length > 0 &&
+        `Not sent yet, and lost if you sign out: ${formatList(unsentDescriptions)}.`,
     ]
       .filter(Boolean)
       .join(' ');
@@ -31,6 +41,8 @@ export function useSignOut() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // An SOS or a Start replayed at a sign-in days later would be a false alarm.
+    await offlineQueue.discardAccountWrites(id);
     const isRevoked = await deleteAuthSession(http).then(
       () => true,
       () => false
@@ -74,7 +86,7 @@ export function useDeleteAccount() {
     if (!isConfirmed) return;
     await deleteUser(http);
     await session.endSession();
-    await offlineQueue.removeWrites(write => write.userId === id);
+    await offlineQueue.discardAccountWrites(id);
     feedback.showToast('success', 'Your account has been deleted.');
   });
 }
