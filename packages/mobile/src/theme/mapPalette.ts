@@ -42,6 +42,7 @@ const dayColors = {
   alternativeRoute: '#9DB9E8',
   alternativeRouteCasing: '#5A80C0',
   travelledRoute: '#AEB6C2',
+  travelledRouteCasing: '#97A1B0',
 };
 
 export type MapPalette = typeof dayColors;
@@ -71,6 +72,7 @@ const nightColors: MapPalette = {
   alternativeRoute: '#56789F',
   alternativeRouteCasing: '#2C4563',
   travelledRoute: '#7C8CA3',
+  travelledRouteCasing: '#5C6B80',
 };
 
 export const mapPalettes: Record<ColorScheme, MapPalette> = {

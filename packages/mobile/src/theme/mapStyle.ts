@@ -4,6 +4,7 @@
 import type {
   ExpressionSpecification,
   LayerSpecification,
+  LineLayerSpecification,
   StyleSpecification,
   VectorSourceSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
@@ -259,6 +260,26 @@ export function buildMapStyle(
       ...buildLabelLayers(colors),
     ],
   };
+}
+
+export type RouteVariant = 'route' | 'alternativeRoute' | 'travelledRoute';
+
+/** A route or a trail above its casing. The caller adds the source. */
+export function buildRouteLayers(
+  id: string,
+  colors: MapPalette,
+  variant: RouteVariant = 'route',
+  width = 5
+): Omit<LineLayerSpecification, 'source'>[] {
+  return [
+    { name: 'casing', color: colors[`${variant}Casing`], width: width + 3 },
+    { name: 'line', color: colors[variant], width },
+  ].map(line => ({
+    id: `${id}-${line.name}`,
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': line.color, 'line-width': line.width },
+  }));
 }
 
 /** The source for browsers: the tiles of the server at `origin`. */

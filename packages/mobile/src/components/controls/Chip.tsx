@@ -13,6 +13,8 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  accessibilityLabel?: string;
   role?: 'radio' | 'button';
 }
 
@@ -21,6 +23,8 @@ export function Chip({
   isSelected,
   onPress,
   icon,
+  trailingIcon,
+  accessibilityLabel,
   role = 'radio',
 }: ChipProps) {
   const palette = usePalette();
@@ -31,6 +35,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={() => onPress()}
       style={styles.touchArea}
@@ -40,6 +45,9 @@ export function Chip({
         <AppText variant="compact" color={foreground}>
           {label}
         </AppText>
+        {trailingIcon && (
+          <Icon icon={trailingIcon} size={16} color={foreground} />
+        )}
       </View>
     </Touchable>
   );

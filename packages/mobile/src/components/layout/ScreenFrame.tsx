@@ -14,11 +14,14 @@ import { SosButton } from '../controls/SosButton';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
+import { Row } from './Row';
 
 export interface ScreenFrameProps extends PropsWithChildren {
   /** Without it, the large `title` shares the header row with SOS. */
-  back?: { label: string; onPress: () => void };
+  back?: { label?: string; onPress: () => void };
   title?: string;
+  /** Shown opposite the title of a screen that has `back`. */
+  titleAccessory?: ReactNode;
   /** Replaces `back` and `title`. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -27,6 +30,7 @@ export interface ScreenFrameProps extends PropsWithChildren {
 export function ScreenFrame({
   back,
   title,
+  titleAccessory,
   header,
   footer,
   children,
@@ -39,13 +43,13 @@ export function ScreenFrame({
 
   const backButton = back && (
     <Touchable
-      aria-label={`Back to ${back.label}`}
+      aria-label={back.label ? `Back to ${back.label}` : 'Back'}
       onPress={back.onPress}
       style={styles.back}
     >
       <Icon icon={ChevronLeft} size={26} color="accent" />
       <AppText color="accent" weight="medium" numberOfLines={1}>
-        {back.label}
+        {back.label ?? 'Back'}
       </AppText>
     </Touchable>
   );
@@ -69,7 +73,12 @@ export function ScreenFrame({
         {header ?? backButton ?? heading}
         <SosButton variant="pill" />
       </View>
-      {back && title ? <View style={styles.title}>{heading}</View> : null}
+      {back && title ? (
+        <Row justify="space-between" wraps style={styles.title}>
+          {heading}
+          {titleAccessory}
+        </Row>
+      ) : null}
       <View style={styles.banners}>{isFocused && chrome?.banners}</View>
       <View style={styles.screen}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

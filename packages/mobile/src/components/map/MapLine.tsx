@@ -3,36 +3,23 @@
 import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 import { useMapPalette } from '../../context/PaletteContext';
-import type { OverlayLayer } from '../../services/device/map';
+import { buildRouteLayers, type RouteVariant } from '../../theme/mapStyle';
 import { MapLayers } from './MapLayers';
 
 interface MapLineProps {
   id: string;
   /** [lng, lat] positions, memoised. */
   positions: number[][];
-  variant?: 'route' | 'alternativeRoute';
+  variant?: RouteVariant;
   width?: number;
   onPress?: () => void;
-}
-
-function buildLineLayer(
-  id: string,
-  color: string,
-  width: number
-): OverlayLayer {
-  return {
-    id,
-    type: 'line',
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': width },
-  };
 }
 
 export function MapLine({
   id,
   positions,
-  variant = 'route',
-  width = 5,
+  variant,
+  width,
   onPress,
 }: MapLineProps) {
   const colors = useMapPalette();
@@ -53,10 +40,7 @@ export function MapLine({
     [positions]
   );
   const layers = useMemo(
-    () => [
-      buildLineLayer(`${id}-casing`, colors[`${variant}Casing`], width + 3),
-      buildLineLayer(`${id}-line`, colors[variant], width),
-    ],
+    () => buildRouteLayers(id, colors, variant, width),
     [id, colors, variant, width]
   );
   return (
