@@ -46,18 +46,7 @@ runToCompletion(
   ['-m', 'dev.prepare', ...prepareArguments],
   SERVER_DIRECTORY
 );
-runToCompletion(
-  'npm',
-  [
-    'run',
-    '--silent',
-    '--if-present',
-    'build',
-    '--workspace',
-    'packages/viewer',
-  ],
-  ROOT_DIRECTORY
-);
+runToCompletion('npm', ['run', '--silent', 'build:viewer'], ROOT_DIRECTORY);
 
 const processes = [
   createServerProcess(
