@@ -1,1 +1,3 @@
-export const shareErrorMessages = {};
+export const shareErrorMessages = {
+  no_viewers: 'Sharing is turned off for those contacts. Choose another.',
+};
