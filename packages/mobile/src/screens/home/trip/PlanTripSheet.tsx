@@ -1,5 +1,78 @@
-import type { SheetProps } from '../../../stores/homeSheet';
+// Plan trip: the route, the times and who a missed check-in alerts.
 
-export function PlanTripSheet(_props: SheetProps<'planTrip'>) {
-  return null;
+import { useState } from 'react';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import type { SheetProps } from '../../../stores/homeSheet';
+import { RouteLayers } from '../route/RouteLayers';
+import { RouteOptions } from '../route/RouteOptions';
+import { TripModeTabs } from '../route/TripModeTabs';
+import { UserCamera } from '../UserCamera';
+import { DriverPickerPanel } from './DriverPickerPanel';
+import { PlanTripFooter } from './PlanTripFooter';
+import { TripAlertsPanel } from './TripAlertsPanel';
+import { TripPermissionNotice } from './TripPermissionNotice';
+import { TripPlanCard } from './TripPlanCard';
+import { useEndpointSearch } from './useEndpointSearch';
+import { useTripForm } from './useTripForm';
+import { useTripSubmit } from './useTripSubmit';
+
+export function PlanTripSheet(props: SheetProps<'planTrip'>) {
+  const [panel, setPanel] = useState<'plan' | 'alerts' | 'driver'>('plan');
+  const form = useTripForm(props);
+  const search = useEndpointSearch(form);
+  const showAlertsPanel = () => setPanel('alerts');
+  const submission = useTripSubmit(form, {
+    onChooseContacts: showAlertsPanel,
+    onSaved: props.onClose,
+  });
+  const { preview, destination } = form;
+
+  return (
+    <>
+      <RouteLayers preview={preview} destination={destination ?? null} />
+      {!destination && <UserCamera />}
+      {panel === 'plan' && (
+        <SheetPanel
+          title="Plan trip"
+          onClose={props.onClose}
+          header={
+            <TripModeTabs
+              mode={form.mode}
+              onChange={form.setMode}
+              durationsByMode={preview.durationsByMode}
+            />
+          }
+          footer={
+            <PlanTripFooter
+              form={form}
+              {...submission}
+              onChooseDestination={search.chooseDestination}
+            />
+          }
+        >
+          <RouteOptions preview={preview} />
+          <TripPlanCard
+            form={form}
+            search={search}
+            onEditAlerts={showAlertsPanel}
+          />
+          <TripPermissionNotice />
+        </SheetPanel>
+      )}
+      {panel === 'alerts' && (
+        <TripAlertsPanel
+          form={form}
+          onChooseDriver={() => setPanel('driver')}
+          onClose={() => setPanel('plan')}
+        />
+      )}
+      {panel === 'driver' && (
+        <DriverPickerPanel
+          driverId={form.driverId}
+          onChange={form.setDriverId}
+          onClose={showAlertsPanel}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,31 @@
+// The driver whom a trip names, with the vehicle and the plate that alerts include.
+
+import type { Schemas } from '../../services/api/types';
+import { ListRow } from '../controls/ListRow';
+import { Avatar } from '../text/Avatar';
+
+interface TripDriverRowProps {
+  driver: Schemas['TripDriverResponse'];
+  onPress?: () => void;
+}
+
+export function describeDriverVehicle({
+  colour,
+  make,
+  vehicleType,
+  plate,
+}: Schemas['TripDriverResponse']): string {
+  const vehicle = [colour, make ?? vehicleType].filter(Boolean).join(' ');
+  return plate ? `${vehicle} · ${plate}` : vehicle;
+}
+
+export function TripDriverRow({ driver, onPress }: TripDriverRowProps) {
+  return (
+    <ListRow
+      leading={<Avatar name={driver.displayName} size={32} />}
+      title={driver.displayName}
+      subtitle={`Driver · ${describeDriverVehicle(driver)}`}
+      onPress={onPress}
+    />
+  );
+}

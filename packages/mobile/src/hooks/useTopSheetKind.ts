@@ -1,0 +1,13 @@
+import { useRoute } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
+import type { SheetContent } from '../stores/homeSheet';
+
+/** What the home screen's sheet shows, or null on any other screen. */
+export function useTopSheetKind(): SheetContent['kind'] | null {
+  const kind = useStore(
+    useServices().homeSheet.store,
+    ({ entries }) => entries[entries.length - 1].content.kind
+  );
+  return useRoute().name === 'Home' ? kind : null;
+}

@@ -1,0 +1,26 @@
+// The driver whom the trip will name, also while their details are unavailable.
+
+import { useQuery } from '@tanstack/react-query';
+import { ListRow } from '../../../components/controls/ListRow';
+import { TripDriverRow } from '../../../components/safety/TripDriverRow';
+import { useServices } from '../../../context/ServicesContext';
+import { getDriverQuery } from '../../../services/api/drivers';
+
+interface ChosenDriverRowProps {
+  driverId: string;
+  onPress: () => void;
+}
+
+export function ChosenDriverRow({ driverId, onPress }: ChosenDriverRowProps) {
+  const { data, isError } = useQuery(
+    getDriverQuery(useServices().http, driverId)
+  );
+  if (data) return <TripDriverRow driver={data} onPress={onPress} />;
+  return (
+    <ListRow
+      title="Your driver"
+      subtitle={isError ? 'Couldn’t load their details' : 'Loading…'}
+      onPress={onPress}
+    />
+  );
+}

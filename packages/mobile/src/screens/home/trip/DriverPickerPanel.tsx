@@ -1,0 +1,99 @@
+// Chooses one of the listed drivers for a trip, or none.
+
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { SearchField } from '../../../components/controls/SearchField';
+import { SelectableRow } from '../../../components/controls/SelectableRow';
+import { Notice } from '../../../components/feedback/Notice';
+import { QueryContent } from '../../../components/feedback/QueryContent';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import { describeDriverVehicle } from '../../../components/safety/TripDriverRow';
+import { AppText } from '../../../components/text/AppText';
+import { Avatar } from '../../../components/text/Avatar';
+import { useServices } from '../../../context/ServicesContext';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { fetchDrivers } from '../../../services/api/drivers';
+
+interface DriverPickerPanelProps {
+  driverId: string | null;
+  onChange: (driverId: string | null) => void;
+  onClose: () => void;
+}
+
+export function DriverPickerPanel({
+  driverId,
+  onChange,
+  onClose,
+}: DriverPickerPanelProps) {
+  const { http } = useServices();
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim());
+  const driversQuery = useQuery({
+    queryKey: ['drivers', 'picker', query],
+    queryFn: () => fetchDrivers(http, { query }),
+    placeholderData: keepPreviousData,
+  });
+
+  function handleSelect(selectedId: string | null) {
+    onChange(selectedId);
+    onClose();
+  }
+
+  return (
+    <SheetPanel
+      size="full"
+      title="Who’s driving?"
+      onClose={onClose}
+      header={
+        <SearchField
+          label="Search drivers"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <RowGroup>
+        <SelectableRow
+          role="radio"
+          title="No named driver"
+          isSelected={driverId === null}
+          onPress={() => handleSelect(null)}
+        />
+      </RowGroup>
+      <QueryContent query={driversQuery}>
+        {({ items, nextCursor }) =>
+          items.length === 0 ? (
+            <Notice
+              icon={SearchX}
+              title="No drivers found"
+              message="Only drivers listed in Waykeep can be named."
+            />
+          ) : (
+            <>
+              <RowGroup>
+                {items.map(driver => (
+                  <SelectableRow
+                    key={driver.id}
+                    role="radio"
+                    leading={<Avatar name={driver.displayName} size={32} />}
+                    title={driver.displayName}
+                    subtitle={describeDriverVehicle(driver)}
+                    isSelected={driver.id === driverId}
+                    onPress={() => handleSelect(driver.id)}
+                  />
+                ))}
+              </RowGroup>
+              {nextCursor && (
+                <AppText variant="detail" color="textSecondary" align="center">
+                  Search by name to find more.
+                </AppText>
+              )}
+            </>
+          )
+        }
+      </QueryContent>
+    </SheetPanel>
+  );
+}
