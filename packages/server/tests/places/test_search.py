@@ -44,6 +44,13 @@ def test_exact_match_is_not_mixed_with_corrections(search_names, extract):
     assert search_names("casino") == ["Casino"]
 
 
+def test_misspelt_town_precedes_a_name_with_the_same_error(search_names, extract):
+    extract.add_node((10, 10), amenity="bank", name="Bank of Valetta")
+    extract.add_node((20_000, 0), place="city", name="Valletta")
+
+    assert search_names("valetta") == ["Valletta", "Bank of Valetta"]
+
+
 def test_nearest_is_first_among_equal_matches(search_names, extract):
     extract.add_node((10, 10), amenity="cafe", name="Café West")
     extract.add_node((900, 10), amenity="cafe", name="Café East")

@@ -32,7 +32,7 @@ def build_town():
     )
     town.add_road("Main Street", (1000, 0), (1500, 0), (2000, 0), **main_street)
     town.add_road("Long Lane", (-500, 0), (-500, 1500), (-100, 1500), (-100, 0))
-    town.add_road("West Lane", (500, 0), (500, 200))
+    town.add_road("West Lane", (500, 0), (500, 200), ref="12")
     town.add_road("Upper Street", (500, 200), (1500, 200))
     town.add_road("East Lane", (1500, 200), (1500, 0), oneway="yes")
     south_lane_id = town.add_road("South Lane", (1000, -300), (1000, 0))

@@ -1,9 +1,8 @@
 """Crash hotspots, derived from crash reports on each request."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ARRAY, ColumnElement, Double, Uuid, cast, func, select
+from sqlalchemy import ARRAY, ColumnElement, Double, Subquery, Uuid, cast, func, select
 
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import db
@@ -11,7 +10,6 @@ from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.features.hazards.areas import (
     BoundingBox,
     build_distance_condition,
-    build_path_sections,
 )
 from waykeep.features.hazards.hotspot_cells import Crash, merge_cells
 from waykeep.features.hazards.models import Hazard, HazardReport
@@ -39,9 +37,8 @@ def list_hotspots_near(center: Position, radius_meters: float) -> list[HotspotRe
     ]
 
 
-def list_hotspots_along_path(path: Sequence[Position]) -> list[HotspotResponse]:
-    """Return the hotspots whose circle the path enters."""
-    sections = build_path_sections(path)
+def list_hotspots_along_path(sections: Subquery) -> list[HotspotResponse]:
+    """Return the hotspots whose circle the result of `build_path_sections` enters."""
     nearby_report_ids = (
         select(HazardReport.id)
         .join(

@@ -116,4 +116,6 @@ def list_hazards_along_path(path: Sequence[Position]) -> RouteHazardsResponse:
         .distinct()
         .limit(MAX_ROUTE_HAZARD_COUNT)
     )
-    return RouteHazardsResponse(hazards=hazards, hotspots=hotspots.list_hotspots_along_path(path))
+    return RouteHazardsResponse(
+        hazards=hazards, hotspots=hotspots.list_hotspots_along_path(sections)
+    )

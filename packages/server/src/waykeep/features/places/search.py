@@ -75,11 +75,34 @@ def search_places(query: PlaceSearchQuery) -> list[PlaceResponse]:
     if query.lat is not None and query.lng is not None:
         position = Coordinates(lat=query.lat, lng=query.lng)
     origin = position or get_region_center()
-    for terms in generate_interpretations([word[:MAX_WORD_LENGTH] for word in words]):
+    rows = find_places([word[:MAX_WORD_LENGTH] for word in words], origin)
+    if not rows:
+        get_region()  # Distinguishes a server without a region from a query without a match.
+    return [build_place_response(row, has_position=position is not None) for row in rows]
+
+
+def find_places(words: Sequence[str], origin: Coordinates) -> list[Row[Any]]:
+    for terms in generate_interpretations(words):
         if rows := fetch_best_matches(terms, origin):
-            return [build_place_response(row, has_position=position is not None) for row in rows]
-    get_region()  # Distinguishes a server without a region from a query without a match.
+            if len(words) == 1 and rank_place(rows[0], terms) is MatchRank.WORDS_OF_NAME:
+                rows = prepend_misspelt_locality(words[0], origin, rows)
+            return rows[:MAX_RESULT_COUNT]
     return []
+
+
+def prepend_misspelt_locality(
+    word: str, origin: Coordinates, rows: list[Row[Any]]
+) -> list[Row[Any]]:
+    """Keep a name with the same error, "Bank of Valetta", from hiding the city of Valletta."""
+    corrections = find_corrections(word) - {word}
+    if not corrections:
+        return rows
+    localities = [
+        row
+        for row in fetch_best_matches([corrections], origin)
+        if is_locality(row) and rank_place(row, [corrections]) is MatchRank.WHOLE_NAME
+    ]
+    return list({row.id: row for row in localities + rows}.values())
 
 
 def get_region_center() -> Coordinates:
@@ -118,14 +141,20 @@ def format_text_query(terms: Sequence[Term], suffix: str) -> str:
 def fetch_best_matches(terms: Sequence[Term], origin: Coordinates) -> list[Row[Any]]:
     rows = db.session.execute(CANDIDATES_QUERY, build_query_parameters(terms, origin))
     candidates = {row.id: row for row in rows}.values()
-    ranked = sorted(candidates, key=lambda row: (rank_place(row, terms), row.distance_meters))
-    return ranked[:MAX_RESULT_COUNT]
+    return sorted(
+        candidates,
+        key=lambda row: (rank_place(row, terms), not is_locality(row), row.distance_meters),
+    )
+
+
+def is_locality(row: Row[Any]) -> bool:
+    return bool(row.category == PlaceCategory.LOCALITY)
 
 
 def rank_place(row: Row[Any], terms: Sequence[Term]) -> MatchRank:
     rank = min(rank_name(name.split(), terms) for name in row.search_names.split("|"))
     # "hamrun" means the town Il-Ħamrun more often than a shop that is named after it.
-    if row.category == PlaceCategory.LOCALITY and rank is not MatchRank.ADDRESS_OR_CATEGORY:
+    if is_locality(row) and rank is not MatchRank.ADDRESS_OR_CATEGORY:
         return MatchRank(max(rank - 1, MatchRank.WHOLE_NAME))
     return rank
 

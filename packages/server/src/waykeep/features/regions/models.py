@@ -73,7 +73,7 @@ class RoadNode(Model):
 
 
 class RoadRelation(Model):
-    """A turn restriction or a numbered road route."""
+    """A turn restriction."""
 
     __tablename__ = "road_relations"
 

@@ -100,7 +100,7 @@ class ExtractLoader:
             self.add_shape(geometry, map_tags.classify_area(tags), place_tags.classify_place(tags))
 
     def add_relation(self, relation: Relation, tags: Tags) -> None:
-        if tags.get("type", "").startswith("restriction") or tags.get("route") == "road":
+        if tags.get("type", "").startswith("restriction"):
             members = [(member.type, member.ref, member.role) for member in relation.members]
             self.road_relations.add_row(relation.id, Jsonb(tags), Jsonb(members))
 

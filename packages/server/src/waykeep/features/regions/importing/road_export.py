@@ -58,10 +58,7 @@ def write_roads(writer: osmium.SimpleWriter, region: Region) -> None:
     ways = select(RoadWay.id, RoadWay.node_ids, RoadWay.tags).order_by(RoadWay.id)
     way_id = 0
     for way_id, node_ids, tags in db.session.execute(ways, execution_options=STREAMING_OPTIONS):
-        if tags.get("highway") == "pedestrian":
-            # Valhalla leaves areas out of the graph. As a line, a square's outline is walkable.
-            tags.pop("area", None)
-        writer.add_way(mutable.Way(id=way_id, nodes=node_ids, tags=tags))
+        writer.add_way(mutable.Way(id=way_id, nodes=node_ids, tags=adapt_way_tags(tags)))
     boundary_way_id = way_id + 1
     writer.add_way(mutable.Way(id=boundary_way_id, nodes=[*corners, min(corners)]))
 
@@ -75,6 +72,17 @@ def write_roads(writer: osmium.SimpleWriter, region: Region) -> None:
             tags=build_boundary_tags(region.country_code),
         )
     )
+
+
+def adapt_way_tags(tags: dict[str, str]) -> dict[str, str]:
+    omitted_keys = set()
+    # Valhalla leaves areas out of the graph. As a line, a square's outline is walkable.
+    if tags.get("highway") == "pedestrian":
+        omitted_keys.add("area")
+    # An instruction would otherwise read "onto Triq Enrico Mizzi/10/12/13".
+    if "name" in tags and tags.get("highway") != "motorway":
+        omitted_keys.update(("ref", "int_ref"))
+    return {key: value for key, value in tags.items() if key not in omitted_keys}
 
 
 def list_boundary_corners(region: Region) -> list[tuple[float, float]]:
