@@ -4,7 +4,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../domain/locationFix';
 import { getUploadIntervalMs } from '../domain/trail';
-import { isLocationWrite } from '../services/api/locationPoints';
+import {
+  isLocationWrite,
+  toLocationPoint,
+} from '../services/api/locationPoints';
 import type { Schemas } from '../services/api/types';
 import { PointUploader } from '../services/tracking/PointUploader';
 import type { CoreServices } from './coreServices';
@@ -38,6 +41,7 @@ export async function loadTracking(core: CoreServices) {
   const store = createStore(() => ({ demands: NO_DEMANDS }));
   const uploader = new PointUploader(offlineQueue);
   let taskDescription: string | null = null;
+  let wasTaskRefused = false;
   let batteryPercent: number | null = null;
   let batteryReadAtMs = 0;
 
@@ -55,16 +59,16 @@ export async function loadTracking(core: CoreServices) {
         ? TASK_DESCRIPTIONS[source]
         : null;
     location.setNeededInBackground(source !== undefined);
-    if (description === taskDescription) return;
+    if (description === taskDescription && !wasTaskRefused) return;
     taskDescription = description;
+    wasTaskRefused = false;
     if (description === null) {
       device.backgroundTask.stopTask().catch(console.error);
       return;
     }
-    // After a refusal, the next status change, such as the return to the
-    // foreground, finds the description different and starts the task again.
+    // The next status change, such as the return to the foreground, retries it.
     device.backgroundTask.startTask(description).catch(() => {
-      if (taskDescription === description) taskDescription = 'refused';
+      wasTaskRefused = true;
     });
   }
 
@@ -74,7 +78,12 @@ export async function loadTracking(core: CoreServices) {
     }
     const intervalMs = getUploadIntervalMs(store.getState().demands, fix);
     if (intervalMs === null) uploader.discardPoints();
-    else uploader.addFix(fix, batteryPercent, intervalMs);
+    else
+      uploader.addPoint(
+        toLocationPoint(fix, batteryPercent),
+        intervalMs,
+        Date.now()
+      );
   }
 
   /** Only `panic`, `trip` and `share` upload points. */

@@ -50,6 +50,8 @@ export class OfflineQueue {
   }>();
 
   private readonly sendingLanes = new Set<Lane>();
+  /** Lanes whose back-off was cancelled after their current request began. */
+  private readonly urgentLanes = new Set<Lane>();
   private readonly failureCounts = new Map<Lane, number>();
   private readonly retryTimers = new Map<Lane, ReturnType<typeof setTimeout>>();
   private readonly submitters = new Map<string, Submitter>();
@@ -105,6 +107,11 @@ export class OfflineQueue {
     void this.addWrite(this.buildWrite(request), isSuperseded);
   }
 
+  /** For an account whose sign-in has just ended; it is sent at the next one. */
+  enqueueAccountWrite(userId: string, request: WriteRequest): void {
+    void this.addWrite(this.buildWrite(request, userId));
+  }
+
   /** Removes writes of the signed-in account. A request in flight still arrives. */
   async removeWrites(predicate: WritePredicate): Promise<void> {
     const savePromise = this.saveWrites(
@@ -130,8 +137,10 @@ export class OfflineQueue {
     return write.userId === this.getUserId();
   }
 
-  private buildWrite(request: WriteRequest): QueuedWrite {
-    const userId = this.getUserId();
+  private buildWrite(
+    request: WriteRequest,
+    userId = this.getUserId()
+  ): QueuedWrite {
     if (!userId) {
       throw new Error(`cannot queue url=${request.url} while signed out`);
     }
@@ -181,6 +190,7 @@ export class OfflineQueue {
     const { lane, method, url, body, hasSentAt } = write;
     const data = hasSentAt ? { ...body, sentAt: new Date() } : body;
     this.sendingLanes.add(lane);
+    this.urgentLanes.delete(lane);
     try {
       const response = await this.http.request({ method, url, data });
       // After a sign-out the write stays: its replay gives the account the result.
@@ -214,6 +224,10 @@ export class OfflineQueue {
   }
 
   private scheduleRetry(lane: Lane): void {
+    this.releaseSubmitters(
+      write => LANES.indexOf(write.lane) >= LANES.indexOf(lane)
+    );
+    if (this.urgentLanes.has(lane)) return;
     const failureCount = (this.failureCounts.get(lane) ?? 0) + 1;
     this.failureCounts.set(lane, failureCount);
     const timer = setTimeout(() => {
@@ -221,12 +235,10 @@ export class OfflineQueue {
       this.sendNextWrite();
     }, getRetryDelayMs(failureCount));
     this.retryTimers.set(lane, timer);
-    this.releaseSubmitters(
-      write => LANES.indexOf(write.lane) >= LANES.indexOf(lane)
-    );
   }
 
   private cancelRetry(lane: Lane): void {
+    this.urgentLanes.add(lane);
     clearTimeout(this.retryTimers.get(lane));
     this.retryTimers.delete(lane);
   }

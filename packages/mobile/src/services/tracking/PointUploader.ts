@@ -1,7 +1,6 @@
 // Turns fixes into batches in the offline queue. Fixes drive it, because timers
 // can pause in the background.
 
-import type { LocationFix } from '../../domain/locationFix';
 import {
   limitTrail,
   simplifyTrail,
@@ -12,7 +11,6 @@ import {
   getQueuedPoints,
   isLocationWrite,
   MAX_BATCH_POINT_COUNT,
-  toLocationPoint,
   type LocationPoint,
 } from '../api/locationPoints';
 import type { OfflineQueue } from '../offline/OfflineQueue';
@@ -29,17 +27,19 @@ export class PointUploader {
 
   constructor(private readonly queue: OfflineQueue) {}
 
-  addFix(
-    fix: LocationFix,
-    batteryPercent: number | null,
-    uploadIntervalMs: number
+  addPoint(
+    point: LocationPoint,
+    uploadIntervalMs: number,
+    nowMs: number
   ): void {
-    this.bufferedPoints.push(toLocationPoint(fix, batteryPercent));
+    this.bufferedPoints.push(point);
     const hasBacklog = this.queue.getPendingWrites().some(isLocationWrite);
     const intervalMs = hasBacklog ? BACKLOG_SAVE_INTERVAL_MS : uploadIntervalMs;
     // The absolute value covers a clock that was set back.
-    const elapsedMs = Math.abs(Date.now() - this.lastQueuedAtMs);
-    if (elapsedMs >= intervalMs - FIX_JITTER_MS) this.queueBatch();
+    const elapsedMs = Math.abs(nowMs - this.lastQueuedAtMs);
+    if (elapsedMs < intervalMs - FIX_JITTER_MS) return;
+    this.lastQueuedAtMs = nowMs;
+    this.queueBatch();
   }
 
   /** Makes the next fix upload at once, so that a new event gets a position. */
@@ -62,7 +62,6 @@ export class PointUploader {
       [...backlog, ...this.takeSimplifiedPoints()],
       MAX_BATCH_POINT_COUNT
     );
-    this.lastQueuedAtMs = Date.now();
     this.queue.enqueueWrite(buildLocationWrite(points), isLocationWrite);
   }
 
