@@ -2,7 +2,13 @@
 
 import { z } from 'zod';
 import { contactSchema, type Contact } from '../domain/contacts';
-import { getContactsQuery } from '../services/api/contacts';
+import {
+  createContact,
+  deleteContact,
+  getContactsQuery,
+  updateContact,
+  type ContactFields,
+} from '../services/api/contacts';
 import { watchQuery } from '../services/api/watchQuery';
 import { loadAccountStore } from './accountStore';
 import type { CoreServices } from './coreServices';
@@ -33,5 +39,35 @@ export async function loadContacts(core: CoreServices) {
     return store.getState().value ?? [];
   }
 
-  return { getContacts };
+  // The list shows a change even if the refetch that follows it fails.
+  async function applyChange(change: (contacts: Contact[]) => Contact[]) {
+    await queryClient.cancelQueries(query);
+    queryClient.setQueryData<Contact[]>(
+      query.queryKey,
+      contacts => contacts && change(contacts)
+    );
+    void queryClient.invalidateQueries(query);
+  }
+
+  async function addContact(fields: ContactFields): Promise<void> {
+    const contact = await createContact(http, fields);
+    await applyChange(contacts => [
+      ...contacts.filter(({ id }) => id !== contact.id),
+      contact,
+    ]);
+  }
+
+  async function changeContact(id: string, fields: ContactFields) {
+    const contact = await updateContact(http, id, fields);
+    await applyChange(contacts =>
+      contacts.map(other => (other.id === id ? contact : other))
+    );
+  }
+
+  async function removeContact(id: string): Promise<void> {
+    await deleteContact(http, id);
+    await applyChange(contacts => contacts.filter(other => other.id !== id));
+  }
+
+  return { getContacts, addContact, changeContact, removeContact };
 }
