@@ -61,10 +61,14 @@ export function getFailureExplanation(
 }
 
 /**
- * The messages that wait for an SOS which has not reached the server. Push is
+ * The messages that wait for a panic write that is still in the queue. Push is
  * left out, since only the server knows who has an account.
  */
-export function buildQueuedDeliveries(contacts: readonly Contact[]) {
+export function buildQueuedDeliveries(
+  allContacts: readonly Contact[],
+  kind: 'panicAlert' | 'panicAllClear'
+) {
+  const contacts = allContacts.filter(contact => contact.onPanic);
   const recipients = contacts.map<Recipient>(({ id, name }) => ({
     contactId: id,
     name,
@@ -82,7 +86,7 @@ export function buildQueuedDeliveries(contacts: readonly Contact[]) {
           id: `${id}-${channel}`,
           contactId: id,
           channel,
-          kind: 'panicAlert',
+          kind,
           state: isAvailable ? 'queued' : 'unavailable',
           attemptCount: 0,
           failureReason: isAvailable ? null : channels[channel],

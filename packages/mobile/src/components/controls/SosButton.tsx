@@ -3,35 +3,71 @@
 import { use } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { SafetyChromeContext } from '../../context/SafetyChromeContext';
+import {
+  SafetyChromeContext,
+  type SafetyChrome,
+} from '../../context/SafetyChromeContext';
+import { HOLD_DURATION_MS } from '../../domain/panic';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
+import { ProgressRing } from '../feedback/ProgressRing';
 import { AppText } from '../text/AppText';
+import { useSosGesture } from './useSosGesture';
 
 interface SosButtonProps {
   variant: 'round' | 'pill';
 }
 
 export const SOS_BUTTON_SIZE = 64;
-const HOLD_DURATION_MS = 2000;
+
+// Wide enough to be seen around a thumb.
+const RING_SIZES = { round: 92, pill: 80 };
+const PRESS_RETENTION_OFFSET = 60;
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate' },
+  { name: 'sendNow', label: 'Send SOS now' },
+];
 
 export function SosButton({ variant }: SosButtonProps) {
-  const palette = usePalette();
   const chrome = use(SafetyChromeContext);
-  if (!chrome) return null;
+  return chrome && <SignedInSosButton variant={variant} chrome={chrome} />;
+}
+
+function SignedInSosButton({
+  variant,
+  chrome,
+}: SosButtonProps & { chrome: SafetyChrome }) {
+  const palette = usePalette();
+  const { isHolding, pressHandlers } = useSosGesture(chrome);
+  const backgroundColor = isHolding ? palette.sosDeep : palette.sos;
   return (
     <Pressable
       role="button"
       aria-label="SOS"
-      delayLongPress={HOLD_DURATION_MS}
-      onPress={chrome.onSosTap}
-      onLongPress={chrome.onSosHold}
+      accessibilityHint="Alerts your contacts after a 5-second countdown."
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'sendNow'
+          ? chrome.onSosHold()
+          : chrome.onSosTap()
+      }
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      {...pressHandlers}
       style={styles.touchArea}
     >
+      {isHolding && (
+        <ProgressRing
+          size={RING_SIZES[variant]}
+          strokeWidth={7}
+          durationMs={HOLD_DURATION_MS}
+          color="danger"
+          trackColor="dangerSoft"
+        />
+      )}
       <View
         style={[
           styles.face,
           styles[variant],
-          { backgroundColor: palette.sos, borderColor: palette.onSolid },
+          { backgroundColor, borderColor: palette.onSolid },
         ]}
       >
         <AppText
@@ -48,7 +84,11 @@ export function SosButton({ variant }: SosButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   face: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,9 @@
-import { PanicActiveScreen } from './PanicActiveScreen';
-import { PanicCountdownScreen } from './PanicCountdownScreen';
+import { PanicScreen } from './PanicScreen';
 
 export const panicScreens = {
-  PanicActive: PanicActiveScreen,
-  PanicCountdown: PanicCountdownScreen,
-};
+  PanicActive: {
+    screen: PanicScreen,
+    // A stray swipe must not hide the countdown.
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+} as const;

@@ -1,3 +1,6 @@
+import { useServices } from '../../context/ServicesContext';
+
 export function usePanicTrigger() {
-  return { onSosTap: () => {}, onSosHold: () => {} };
+  const { panic } = useServices();
+  return { onSosTap: panic.startCountdown, onSosHold: panic.raiseAlert };
 }

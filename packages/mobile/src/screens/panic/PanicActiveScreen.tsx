@@ -1,3 +1,0 @@
-export function PanicActiveScreen() {
-  return null;
-}

@@ -1,0 +1,103 @@
+// The red top of the SOS screen: what is happening, then the emergency call.
+
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/controls/IconButton';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { usePalette } from '../../context/PaletteContext';
+import { formatElapsedTime } from '../../domain/panic';
+import { PANIC_UPLOAD_INTERVAL_MS } from '../../domain/trail';
+import { usePermission } from '../../hooks/usePermission';
+import { radii, spacing } from '../../theme/metrics';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { getEmergencyTitle, type PanicStatus } from './usePanicStatus';
+
+function getSubtitle(status: PanicStatus, hasLocation: boolean): string {
+  const { phase, alert, isDelayed, isUnsent, isOnline } = status;
+  if (alert && isUnsent)
+    return 'Your first SOS was sent. The new one wasn’t yet.';
+  if (phase === 'refused') return 'Call for help, or text your contacts.';
+  if (phase === 'raising') {
+    if (!isDelayed) return 'Reaching your contacts.';
+    return isOnline
+      ? 'Can’t reach Waykeep. We keep trying.'
+      : 'You’re offline. It’s sent as soon as you reconnect.';
+  }
+  if (alert?.recipients.length === 0) return 'No contacts were alerted.';
+  if (!isOnline) return 'You’re offline. Location updates are waiting.';
+  return hasLocation
+    ? `Your location updates every ${PANIC_UPLOAD_INTERVAL_MS / 1000} seconds.`
+    : 'Your contacts can’t see where you are now.';
+}
+
+export function PanicHeader({ status }: { status: PanicStatus }) {
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const hasLocation = usePermission('location').isGranted;
+  const { alert, queuedAtMs, nowMs } = status;
+  const startedAtMs = alert ? Date.parse(alert.startedAt) : queuedAtMs;
+  const title = getEmergencyTitle(status);
+  useAnnouncement(title);
+
+  return (
+    <Column gap="l" style={[styles.header, { backgroundColor: palette.sos }]}>
+      <Column gap="xs">
+        <Row gap="xs" style={styles.titleRow}>
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            variant="plain"
+            color="onSolid"
+            onPress={navigation.goBack}
+          />
+          <AppText
+            role="heading"
+            variant="headline"
+            weight="bold"
+            color="onSolid"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {startedAtMs !== null && (
+            <Row style={[styles.timer, { backgroundColor: palette.sosDeep }]}>
+              <View
+                style={[styles.dot, { backgroundColor: palette.onSolid }]}
+              />
+              <AppText
+                variant="compact"
+                weight="semiBold"
+                color="onSolid"
+                isTabular
+                maxFontSizeMultiplier={1.3}
+              >
+                {formatElapsedTime(nowMs - startedAtMs)}
+              </AppText>
+            </Row>
+          )}
+        </Row>
+        <AppText variant="compact" color="onSolid">
+          {getSubtitle(status, hasLocation)}
+        </AppText>
+      </Column>
+      <EmergencyCallButton />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.gutter, paddingTop: spacing.s },
+  titleRow: { marginLeft: -spacing.l },
+  title: { flex: 1, marginLeft: -spacing.s, fontSize: 28, lineHeight: 34 },
+  timer: {
+    paddingHorizontal: spacing.m,
+    paddingVertical: 6,
+    borderRadius: radii.round,
+  },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
+});

@@ -1,0 +1,230 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildContact } from '../../../dev/fakes/server/contactRoutes';
+import { FakeHttpError } from '../../../dev/fakes/server/FakeRouter';
+import { FakeServer } from '../../../dev/fakes/server/FakeServer';
+import {
+  buildDelivery,
+  buildRecipient,
+} from '../../../dev/fakes/server/panicRoutes';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+
+const getSosButton = () => screen.getByRole('button', { name: 'SOS' });
+
+async function renderWithContact({
+  recipient = buildRecipient(),
+  delivery = buildDelivery(),
+  isOnline = true,
+} = {}) {
+  const server = new FakeServer();
+  server.contacts.items.push(buildContact());
+  server.panic.newAlertFields = {
+    recipients: [recipient],
+    deliveries: [delivery],
+  };
+  const launch = await renderApp({ server });
+  act(() => launch.device.connectivity.isOnline.set(isOnline));
+  return launch;
+}
+
+async function holdSos(durationMs = 2000) {
+  const button = getSosButton();
+  fireEvent(button, 'pressIn');
+  await advanceTime(durationMs);
+  fireEvent(button, 'pressOut');
+  await advanceTime();
+}
+
+async function confirmSafe() {
+  await pressButton('I’m safe');
+  await pressButton('Yes, I’m safe');
+}
+
+test('holding SOS for 2 seconds sends at once', async () => {
+  await renderWithContact();
+
+  await holdSos();
+
+  expect(screen.getByText('SOS is active')).toBeOnTheScreen();
+});
+
+test('the release of a full hold starts no countdown', async () => {
+  const { services } = await renderWithContact();
+  const button = getSosButton();
+
+  await holdSos();
+  fireEvent.press(button);
+
+  expect(services.panic.store.getState().countdownEndsAtMs).toBeNull();
+});
+
+test('holding SOS vibrates while the ring fills', async () => {
+  const { device } = await renderWithContact();
+
+  fireEvent(getSosButton(), 'pressIn');
+  await advanceTime(1200);
+
+  expect(device.vibration.patterns.get()).toEqual(['tick', 'tick', 'tick']);
+});
+
+test('a hold that slips off the button starts the countdown', async () => {
+  await renderWithContact();
+
+  await holdSos(1500);
+
+  expect(screen.getByText('Sending SOS')).toBeOnTheScreen();
+});
+
+test('the screen-reader action starts the countdown', async () => {
+  await renderWithContact();
+
+  fireEvent(getSosButton(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+
+  expect(await screen.findByText('Sending SOS')).toBeOnTheScreen();
+});
+
+test('Cancel closes the countdown that a tap started', async () => {
+  const { server } = await renderWithContact();
+  await pressButton('SOS');
+
+  await pressButton('Cancel');
+  await advanceTime(6000);
+
+  expect(screen.queryByText('Sending SOS')).toBeNull();
+  expect(server.panic.alerts).toEqual([]);
+});
+
+test('the emergency call works without contacts', async () => {
+  const { device } = await renderApp();
+  await holdSos();
+
+  await pressButton('Call 112');
+
+  expect(screen.getByText('No contacts to alert')).toBeOnTheScreen();
+  expect(device.externalApps.openedUrls.get()).toEqual(['tel:112']);
+});
+
+test('the coordinates can be read out', async () => {
+  const { device } = await renderWithContact();
+  await holdSos();
+
+  act(() => device.locationProvider.emitFix({ lat: 43.73742, lng: 7.42459 }));
+
+  expect(screen.getByText('43.73742 N, 7.42459 E')).toBeOnTheScreen();
+});
+
+test('"I’m on it" appears when the contact answers', async () => {
+  const recipient = buildRecipient();
+  const { server } = await renderWithContact({ recipient });
+  await holdSos();
+
+  recipient.acknowledgedAt = new Date().toISOString();
+  server.publishResourceChange('panic-alerts');
+
+  expect(await screen.findByText('“I’m on it”')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ state: 'queued', attemptCount: 0 }, 'SMS queued'],
+  [{ state: 'queued', attemptCount: 2 }, 'SMS retry 2 of 3'],
+  [{ state: 'unavailable' }, 'SMS unavailable'],
+] as const)('a delivery %j shows "%s"', async (fields, expectedLabel) => {
+  await renderWithContact({ delivery: buildDelivery(fields) });
+
+  await holdSos();
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a failed delivery can be sent again', async () => {
+  const delivery = buildDelivery({ state: 'failed' });
+  const { server } = await renderWithContact({ delivery });
+  await holdSos();
+
+  await pressButton('Send again to Sofia Rossi');
+
+  expect(
+    server.getRequests('POST', `/deliveries/${delivery.id}/resend`)
+  ).toHaveLength(1);
+});
+
+test('offline, deliveries show as queued and nothing as sent', async () => {
+  await renderWithContact({ isOnline: false });
+
+  await holdSos();
+
+  expect(screen.getByText('SOS not sent yet')).toBeOnTheScreen();
+  expect(screen.getByText('E-mail queued')).toBeOnTheScreen();
+  expect(screen.queryByText(/(SMS|E-mail) sent/)).toBeNull();
+});
+
+test('offline, the SMS composer is offered at once, with the location', async () => {
+  const { device } = await renderWithContact({ isOnline: false });
+  act(() => device.locationProvider.emitFix({ lat: 43.73742, lng: 7.42459 }));
+  await holdSos();
+
+  await pressButton('Text Sofia Rossi');
+
+  expect(device.externalApps.openedUrls.get()[0]).toMatch(
+    /^sms:\+33639980101\?body=SOS.*43\.73742, 7\.42459/s
+  );
+});
+
+test('a server that does not answer also offers the SMS composer', async () => {
+  const { server } = await renderWithContact();
+  server.addRoute('POST', '/panic-alerts', () => new Promise(() => {}));
+
+  await holdSos();
+  await advanceTime(4000);
+
+  expect(screen.getByLabelText('Text Sofia Rossi')).toBeOnTheScreen();
+});
+
+test('a refused SOS says that it was not sent', async () => {
+  const { server } = await renderWithContact();
+  server.failRoute(
+    'POST',
+    '/panic-alerts',
+    new FakeHttpError(403, 'forbidden')
+  );
+
+  await holdSos();
+
+  expect(screen.getByText('SOS not sent')).toBeOnTheScreen();
+});
+
+test('the banner leads back to an active SOS', async () => {
+  await renderWithContact();
+  await holdSos();
+  await pressButton('Back');
+
+  await pressButton('SOS is active');
+
+  expect(screen.getByText('Call 112')).toBeOnTheScreen();
+});
+
+test('"I’m safe" ends the alert', async () => {
+  const { server } = await renderWithContact();
+  await holdSos();
+
+  await confirmSafe();
+
+  expect(screen.getByText('Glad you’re safe')).toBeOnTheScreen();
+  expect(server.panic.alerts[0].status).toBe('resolved');
+});
+
+test('an offline "I’m safe" shows as not sent', async () => {
+  const { device } = await renderWithContact();
+  await holdSos();
+  act(() => device.connectivity.isOnline.set(false));
+
+  await confirmSafe();
+
+  expect(screen.getByText('“I’m safe” isn’t sent yet')).toBeOnTheScreen();
+  expect(screen.queryByText('SMS sent')).toBeNull();
+});
