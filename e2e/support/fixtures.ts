@@ -29,7 +29,7 @@ export const test = base.extend<Fixtures>({
         timeout: 120_000,
       });
       // Queries then match only the app; tests use `window.simulator`.
-      await page.addStyleTag({ content: '#simulator { display: none }' });
+      await page.addStyleTag({ content: '#simulator-panel { display: none }' });
       if (account) {
         const { token, user } = account;
         await page.evaluate(

@@ -8,7 +8,7 @@
   </head>
   <body>
     <main id="phone"></main>
-    <aside id="simulator" aria-label="Simulator"></aside>
+    <aside id="simulator-panel" aria-label="Simulator"></aside>
     <script type="module" src="./index.tsx"></script>
   </body>
 </html>

@@ -46,5 +46,7 @@ getRoot('phone').render(<App servicesPromise={servicesPromise} />);
 
 void servicesPromise.then(services => {
   window.simulator = createSimulator(device, services);
-  getRoot('simulator').render(<SimulatorPanel simulator={window.simulator} />);
+  getRoot('simulator-panel').render(
+    <SimulatorPanel simulator={window.simulator} />
+  );
 });

@@ -1,4 +1,4 @@
-#simulator {
+#simulator-panel {
   display: grid;
   align-content: start;
   gap: 10px;
