@@ -62,6 +62,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (

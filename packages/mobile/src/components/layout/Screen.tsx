@@ -17,6 +17,7 @@ export function Screen({ onRefresh, children, ...frameProps }: ScreenProps) {
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}

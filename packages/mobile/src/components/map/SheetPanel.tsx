@@ -140,7 +140,7 @@ function ActiveSheetPanel({
         ) : null}
         {header}
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
         <View
           style={styles.body}
           onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
