@@ -200,6 +200,13 @@ footer a {
   font-size: 16px;
 }
 
+.outcome {
+  width: 88px;
+  height: 88px;
+  margin: 40px 0 20px;
+  font-size: 36px;
+}
+
 .buttons {
   display: flex;
   flex-wrap: wrap;

@@ -17,6 +17,7 @@
 
 {% block content %}
 <div id="summary" data-live aria-live="polite">
+  {% if not watch.is_open %}<span class="circle outcome {{ summary.tone }}">{{ icon(summary.icon) }}</span>{% endif %}
   <h1>{{ watch.traveller_name }}<br />{{ summary.headline }}</h1>
   <p class="secondary">{{ summary.explanation }}</p>
 </div>
