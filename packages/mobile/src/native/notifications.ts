@@ -51,10 +51,11 @@ const ANDROID_CHANNELS: (AndroidChannel & {
     visibility: AndroidVisibility.PUBLIC,
     sound: 'default',
   },
-  // Silent, because the warning is also spoken. It still vibrates.
+  // Silent and still: the app speaks and vibrates the warning as the settings say.
   {
     id: 'hazards',
     name: 'Hazard warnings',
+    vibration: false,
     importance: AndroidImportance.HIGH,
   },
   {

@@ -7,7 +7,6 @@ export type ScreenRequest =
   | { screen: 'Home' }
   | { screen: 'ContactsSetup' }
   | { screen: 'PanicActive' }
-  | { screen: 'PotholePrompt' }
   | { screen: 'Watching'; params: { watchId: string } };
 
 export function createScreenRequests() {
