@@ -1,9 +1,11 @@
 """Users and their sign-ins."""
 
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waykeep.core.config import get_settings
@@ -16,6 +18,8 @@ from waykeep.features.accounts.sign_in_codes import consume_sign_in_code
 from waykeep.features.regions.phone_numbers import normalize_phone_number
 
 TOKEN_ALGORITHM = "HS256"
+# Built once, because every request runs it.
+SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def sign_in(email: str, code: str) -> SignInResponse:
@@ -30,24 +34,31 @@ def create_session_token(user: User) -> str:
     auth_session = AuthSession(user_id=user.id)
     db.session.add(auth_session)
     db.session.commit()
-    return jwt.encode({"sid": str(auth_session.id)}, get_token_key(), TOKEN_ALGORITHM)
+    key = build_token_key(get_settings().secret_key)
+    return jwt.encode({"sid": str(auth_session.id)}, key, TOKEN_ALGORITHM)
 
 
-def get_token_key() -> jwt.Key:
-    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def build_token_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def read_session_id(token: str) -> UUID | None:
     """Verify the token's signature. The sign-in may have been revoked since."""
     try:
-        return UUID(jwt.decode(token, get_token_key(), [TOKEN_ALGORITHM])["sid"])
+        return decode_token(token, get_settings().secret_key)
     except jwt.InvalidTokenError:
         return None
 
 
+# A token never expires, so its signature is verified once. An invalid one is not cached.
+@lru_cache(maxsize=20_000)
+def decode_token(token: str, secret_key: SecretStr) -> UUID:
+    return UUID(jwt.decode(token, build_token_key(secret_key), [TOKEN_ALGORITHM])["sid"])
+
+
 def find_auth_session(token: str) -> AuthSession | None:
     session_id = read_session_id(token)
-    return db.session.get(AuthSession, session_id) if session_id else None
+    return db.session.scalar(SELECT_AUTH_SESSION, {"id": session_id}) if session_id else None
 
 
 def sign_out(auth_session: AuthSession) -> None:
