@@ -3,7 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, bindparam, cast, func, select, text, true
 from sqlalchemy.dialects.postgresql import insert
 
 from waykeep.core.clock import get_current_time
@@ -51,7 +52,17 @@ SELECT_OPEN_EVENTS = (
     # Keeps a concurrent account deletion from removing the event before its points are inserted.
     .with_for_update(read=True, key_share=True, of=SafetyEvent.id)
 )
-INSERT_POINTS = insert(LocationPoint).on_conflict_do_nothing().returning(LocationPoint.device_time)
+# One JSON parameter keeps the SQL the same for any batch size, so that it is parsed once.
+POINT_COLUMN_NAMES = LocationPoint.__table__.columns.keys()
+UPLOADED_POINTS = func.json_populate_recordset(
+    text(f"NULL::{LocationPoint.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
+).table_valued(*POINT_COLUMN_NAMES)
+INSERT_POINTS = (
+    insert(LocationPoint)
+    .from_select(POINT_COLUMN_NAMES, select(UPLOADED_POINTS))
+    .on_conflict_do_nothing()
+    .returning(LocationPoint.device_time)
+)
 
 
 def record_batch(user_id: UUID, batch: LocationBatchRequest) -> LocationBatchResponse:
@@ -80,7 +91,8 @@ def store_fixes(event_id: UUID, fixes: list[Fix], last_fix: Fix | None) -> list[
         return []
     outliers = find_outliers(event_id, fixes, last_fix)
     rows = [{**fix._asdict(), "event_id": event_id, "is_outlier": fix in outliers} for fix in fixes]
-    inserted_times = set(db.session.connection().scalars(INSERT_POINTS, rows))
+    parameters = {"rows": to_json(rows).decode()}
+    inserted_times = set(db.session.connection().scalars(INSERT_POINTS, parameters))
     return [fix for fix in fixes if fix.device_time in inserted_times and fix not in outliers]
 
 
