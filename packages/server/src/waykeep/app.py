@@ -30,9 +30,8 @@ MAX_REQUEST_BYTES = 256 * 1024
 
 def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     app = APIFlask("waykeep", title="Waykeep API", version="1", docs_path=None)
-    app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
-    )
+    # Flask gets no SECRET_KEY: it would prepare a cookie session, which nothing uses, per request.
+    app.config.update(MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
     app.json = StrictJsonProvider(app)
     app.extensions.update(settings=settings, dependencies=dependencies, clock=dependencies.clock)
     settings.data_directory.mkdir(parents=True, exist_ok=True)

@@ -18,6 +18,8 @@ from waykeep.gateways.errors import GatewayOutageError, MessageRejectedError
 # Flask-Mail's default is 8-bit text with unbounded lines, which a relay may refuse.
 QUOTED_PRINTABLE_UTF8 = Charset("utf-8")
 QUOTED_PRINTABLE_UTF8.body_encoding = QP
+# Flask-Mail's default encodes a long Message-ID or link, which mail clients then do not recognise.
+SERIALIZATION_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=998)
 
 
 @dataclass(frozen=True)
@@ -47,8 +49,7 @@ class StrictHeaderMessage(Message):
         return super().has_bad_headers() or "\r" in values or "\n" in values
 
     def as_bytes(self) -> bytes:
-        # At the default of 78, a longer Message-ID or link is encoded and no longer recognised.
-        return self._message().as_bytes(policy=policy.SMTP.clone(max_line_length=998))
+        return self._message().as_bytes(policy=SERIALIZATION_POLICY)
 
 
 class SmtpConnection(Connection):

@@ -5,14 +5,17 @@ revoked sign-in or a removed contact receives nothing further, whatever the stat
 """
 
 from collections.abc import Collection
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from waykeep.core.database import db, run_after_commit
 from waykeep.core.schemas import ApiSchema
 from waykeep.dependencies import get_dependencies
 from waykeep.features.accounts.models import AuthSession
+
+SELECT_SESSION_IDS = select(AuthSession.id).where(AuthSession.user_id.in_(bindparam("user_ids")))
 
 
 class ResourceChangedEvent(ApiSchema):
@@ -23,23 +26,23 @@ def get_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
 
 
-def publish_event(user_ids: Collection[UUID], name: str, payload: ApiSchema) -> None:
-    """Send an event to the users' open apps once the current transaction commits."""
+def publish_event(user_ids: Collection[UUID], name: str, *payloads: ApiSchema) -> None:
+    """Send one event per payload to the users' open apps once the current transaction commits."""
     if not user_ids:
         return
-    session_ids = db.session.scalars(
-        select(AuthSession.id).where(AuthSession.user_id.in_(user_ids))
-    )
+    session_ids = db.session.scalars(SELECT_SESSION_IDS, {"user_ids": list(user_ids)})
     rooms = [get_session_room(session_id) for session_id in session_ids]
     if rooms:
         publisher = get_dependencies().event_publisher
-        body = payload.model_dump(mode="json", by_alias=True)
-        run_after_commit(lambda: publisher.publish_event(rooms, name, body))
+        for payload in payloads:
+            body = payload.model_dump(mode="json", by_alias=True)
+            run_after_commit(partial(publisher.publish_event, rooms, name, body))
 
 
-def publish_resource_change(user_ids: Collection[UUID], resource: str) -> None:
-    """Make the users' apps refetch `resource`, the first path segment under /api."""
-    publish_event(user_ids, "resourceChanged", ResourceChangedEvent(resource=resource))
+def publish_resource_change(user_ids: Collection[UUID], *resources: str) -> None:
+    """Make the users' apps refetch `resources`, each a first path segment under /api."""
+    payloads = [ResourceChangedEvent(resource=resource) for resource in resources]
+    publish_event(user_ids, "resourceChanged", *payloads)
 
 
 def disconnect_sockets(session_id: UUID) -> None:

@@ -113,8 +113,7 @@ def set_opt_out(contact: Contact, is_opted_out: bool) -> None:
 
 
 def publish_contact_change(contact: Contact) -> None:
-    publish_resource_change([contact.owner_id], "contacts")
-    publish_resource_change([contact.owner_id], "activity")
+    publish_resource_change([contact.owner_id], "contacts", "activity")
     if contact.app_user_id:
         publish_resource_change([contact.app_user_id], "watches")
 

@@ -69,8 +69,7 @@ def publish_event_change(event: SafetyEvent) -> None:
 
 
 def publish_owner_change(event: SafetyEvent) -> None:
-    publish_resource_change([event.user_id], RESOURCE_NAMES[event.kind])
-    publish_resource_change([event.user_id], "activity")
+    publish_resource_change([event.user_id], RESOURCE_NAMES[event.kind], "activity")
 
 
 def end_expired_events() -> None:
