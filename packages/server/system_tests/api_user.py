@@ -17,9 +17,9 @@ class ApiUser:
 
     def __init__(self, api_url):
         self.api_url = api_url
-        user = UserFactory()
-        self.email = user.email
-        self.token = create_session_token(user)
+        self.account = UserFactory()
+        self.email = self.account.email
+        self.token = create_session_token(self.account)
 
     def send_request(self, method, path, body=None):
         response = requests.request(
