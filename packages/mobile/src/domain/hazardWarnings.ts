@@ -1,8 +1,15 @@
 // Decides on each fix which hazards to warn of, and which were passed.
 
-import { createRuler, getBearingDifference, toPosition } from './geometry';
+import {
+  createRuler,
+  getBearingDifference,
+  getDistanceMeters,
+  toPosition,
+  type Coordinates,
+} from './geometry';
 import {
   findCandidateTargets,
+  getHazardKey,
   getSegmentDistanceMeters,
   type WarningIndex,
   type WarningTarget,
@@ -107,6 +114,17 @@ export function evaluateWarnings(
       .map(approach => approach.target)
       .filter(target => target.type !== 'hotspot'),
   };
+}
+
+/** Counts a hazard that the user has just reported beside them as warned of. */
+export function suppressWarning(
+  state: WarningState,
+  hazard: Coordinates & { id: string },
+  position: Coordinates
+): WarningState {
+  if (getDistanceMeters(hazard, position) > REACH_DISTANCE_METERS) return state;
+  const warnedKeys = new Set(state.warnedKeys).add(getHazardKey(hazard.id));
+  return { ...state, warnedKeys };
 }
 
 function findUnwarnedTargets(

@@ -36,6 +36,10 @@ export interface WarningIndex {
 // The server counts a route's hazards within the same distance.
 const ROUTE_CORRIDOR_METERS = 20;
 
+export function getHazardKey(hazardId: string): string {
+  return `hazard:${hazardId}`;
+}
+
 /**
  * Indexes the cache, or with `routePath` only what lies on that route. Call it
  * when the cache or the route changes, not on each fix.
@@ -47,7 +51,7 @@ export function createWarningIndex(
   const index = indexTargets([
     ...hazards.map(({ id, type, lat, lng }) => ({
       id,
-      key: `hazard:${id}`,
+      key: getHazardKey(id),
       type,
       lat,
       lng,

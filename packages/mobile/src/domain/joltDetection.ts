@@ -59,8 +59,8 @@ export const BUMP_PARAMETERS: BumpParameters = {
   maxBumpCount: 5,
 };
 
+export const MIN_DRIVING_SPEED_KMH = 15;
 const MIN_JOLT_G = 1.8;
-const MIN_SPEED_KMH = 15;
 const REFERENCE_SPEED_KMH = 30;
 // Five seconds at 50 Hz.
 const ROUGHNESS_SAMPLE_COUNT = 250;
@@ -142,7 +142,7 @@ function getVibrationG(
   const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
   const squareSum = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
   const speedRatio =
-    Math.max(getSpeedKmh(fix), MIN_SPEED_KMH) / REFERENCE_SPEED_KMH;
+    Math.max(getSpeedKmh(fix), MIN_DRIVING_SPEED_KMH) / REFERENCE_SPEED_KMH;
   return Math.sqrt(squareSum / values.length) / Math.sqrt(speedRatio);
 }
 
@@ -158,7 +158,7 @@ function findTriggers(
   if (
     !fix ||
     !isWithin(fix.timestampMs, timestampMs, MAX_FIX_AGE_MS) ||
-    speedKmh < MIN_SPEED_KMH
+    speedKmh < MIN_DRIVING_SPEED_KMH
   ) {
     return NO_FINDINGS;
   }

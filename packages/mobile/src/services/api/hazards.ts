@@ -60,7 +60,7 @@ export async function fetchHazardNotes(
   return (await http.get(getNotesUrl(hazardId), { params: { cursor } })).data;
 }
 
-/** Answered with a HazardDetail, whose `id` differs if the report was merged. */
+/** The response's `id` differs from the body's if the report was merged. */
 export function buildHazardReportWrite(
   report: Omit<HazardReport, 'id'>
 ): WriteRequest {
@@ -73,7 +73,6 @@ export function buildHazardReportWrite(
   };
 }
 
-/** Answered with a HazardDetail. */
 export function buildVoteWrite(
   hazardId: string,
   vote: HazardVote
@@ -87,7 +86,6 @@ export function buildVoteWrite(
   };
 }
 
-/** Answered with a HazardNote. */
 export function buildNoteWrite(hazardId: string, text: string): WriteRequest {
   return {
     lane: 'community',
@@ -104,6 +102,11 @@ export function isHazardWrite(write: QueuedWrite): boolean {
 
 export function isHazardReportWrite(write: QueuedWrite): boolean {
   return write.url === REPORT_URL;
+}
+
+/** Whether the server answers `write` with a HazardDetail. */
+export function isHazardDetailWrite(write: QueuedWrite): boolean {
+  return isHazardReportWrite(write) || write.url.endsWith('/vote');
 }
 
 export function isVoteWrite(write: QueuedWrite, hazardId: string): boolean {

@@ -1,0 +1,54 @@
+// The hazard ahead, with its distance as it counts down.
+
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { HazardIcon } from '../../components/hazards/HazardIcon';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { formatDistance } from '../../domain/formatting';
+import { useSetting } from '../../hooks/useSetting';
+import type { DriveWarning } from '../../stores/hazardAlerts';
+import { DriveCard } from './DriveCard';
+
+// Larger text would cover the road ahead.
+const MAX_FONT_SCALE = 1.3;
+
+export function WarningCard({ warning }: { warning: DriveWarning }) {
+  const { type, title, distanceMeters } = warning;
+  const [units] = useSetting('units');
+  const distance =
+    distanceMeters > 0 ? formatDistance(distanceMeters, units) : 'Here';
+  // Once: a screen reader must not read every change of the distance.
+  const [announcement] = useState(`${title}, ${distance}`);
+  useAnnouncement(announcement);
+
+  return (
+    <DriveCard accessible>
+      <Row gap="m">
+        <HazardIcon type={type} size={44} />
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="title"
+          color={type === 'crash' || type === 'hotspot' ? 'danger' : 'warning'}
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.distance}
+        >
+          {distance}
+        </AppText>
+      </Row>
+    </DriveCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  distance: { flexShrink: 0, paddingRight: 4 },
+});

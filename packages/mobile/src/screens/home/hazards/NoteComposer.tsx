@@ -1,0 +1,88 @@
+// The field that adds a note to a hazard. A draft outlives the sheet.
+
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CarFront from 'lucide-react-native/icons/car-front';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../../components/controls/IconButton';
+import { TextField } from '../../../components/controls/TextField';
+import { Notice } from '../../../components/feedback/Notice';
+import { AppText } from '../../../components/text/AppText';
+import { useServices } from '../../../context/ServicesContext';
+import { useAction } from '../../../hooks/useAction';
+import { fieldLimits } from '../../../services/api/generated/fieldLimits';
+import { buildNoteWrite } from '../../../services/api/hazards';
+import { spacing } from '../../../theme/metrics';
+import { useIsAtWheel } from './useIsAtWheel';
+
+const { maxLength } = fieldLimits.HazardNoteRequest.text;
+
+export function NoteComposer({ hazardId }: { hazardId: string }) {
+  const { drive, offlineQueue } = useServices();
+  const isAtWheel = useIsAtWheel();
+  const draft = useStore(
+    drive.noteDraftStore,
+    drafts => drafts[hazardId] ?? ''
+  );
+  const setDraft = (text: string) =>
+    drive.noteDraftStore.setState({ [hazardId]: text });
+  const { mutate: sendNote, isPending } = useAction(async (text: string) => {
+    await offlineQueue.submitWrite(buildNoteWrite(hazardId, text));
+    setDraft('');
+  });
+  const canSend = draft.trim() !== '' && !isPending;
+
+  function handleSend() {
+    if (!canSend) return;
+    Keyboard.dismiss();
+    sendNote(draft.trim());
+  }
+
+  if (isAtWheel) {
+    return <Notice icon={CarFront} title="Add a note when you’ve stopped" />;
+  }
+  return (
+    <TextField
+      label="Add a note"
+      isLabelHidden
+      placeholder="Add a note"
+      icon={draft ? undefined : MessageSquarePlus}
+      value={draft}
+      maxLength={maxLength}
+      readOnly={isPending}
+      enterKeyHint="send"
+      onChangeText={setDraft}
+      onSubmitEditing={handleSend}
+      accessory={
+        <>
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            isTabular
+            style={styles.counter}
+          >
+            {draft.length}/{maxLength}
+          </AppText>
+          {draft !== '' && (
+            <View style={styles.sendButton}>
+              <IconButton
+                icon={ArrowUp}
+                label="Send note"
+                variant="secondary"
+                size={34}
+                isDisabled={!canSend}
+                onPress={handleSend}
+              />
+            </View>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { flexShrink: 0 },
+  sendButton: { marginLeft: -spacing.s, marginRight: -spacing.m },
+});

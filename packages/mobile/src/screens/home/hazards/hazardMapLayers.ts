@@ -1,0 +1,151 @@
+// The GeoJSON and the layers that draw hazards and crash hotspots.
+
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
+import {
+  createRuler,
+  toPosition,
+  type Coordinates,
+} from '../../../domain/geometry';
+import type { CachedHotspot } from '../../../domain/hazardCache';
+import { formatCrashCount } from '../../../domain/hazardText';
+import type { MapOverlay, OverlayLayer } from '../../../services/device/map';
+import type { MapPalette } from '../../../theme/mapPalette';
+import { fonts } from '../../../theme/typography';
+
+const CIRCLE_VERTEX_COUNT = 48;
+
+/** A point counts one hazard, or those of a cluster that the server made. */
+export const HAZARD_CLUSTERING: MapOverlay['cluster'] = {
+  radius: 40,
+  maxZoom: 16,
+  properties: { hazardCount: ['+', ['get', 'hazardCount']] },
+};
+
+const IS_SINGLE_HAZARD: ExpressionSpecification = ['has', 'type'];
+
+export function buildPointFeature(
+  coordinates: Coordinates,
+  properties: GeoJsonProperties
+): Feature {
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Point', coordinates: toPosition(coordinates) },
+  };
+}
+
+export function buildCollection(features: Feature[]): FeatureCollection {
+  return { type: 'FeatureCollection', features };
+}
+
+/** Returns the hotspot's circle, and a label at its southern edge. */
+export function buildHotspotFeatures(hotspot: CachedHotspot): Feature[] {
+  const { id, lat, radiusMeters, crashCount90d } = hotspot;
+  const ruler = createRuler(lat);
+  const getEdgePosition = (bearingDegrees: number) =>
+    ruler.destination(toPosition(hotspot), radiusMeters, bearingDegrees % 360);
+  const ring = Array.from({ length: CIRCLE_VERTEX_COUNT + 1 }, (_, index) =>
+    getEdgePosition((index * 360) / CIRCLE_VERTEX_COUNT)
+  );
+  return [
+    {
+      type: 'Feature',
+      properties: { id },
+      geometry: { type: 'Polygon', coordinates: [ring] },
+    },
+    {
+      type: 'Feature',
+      properties: { id, label: formatCrashCount(crashCount90d) },
+      geometry: { type: 'Point', coordinates: getEdgePosition(180) },
+    },
+  ];
+}
+
+export function buildHotspotLayers(
+  colors: MapPalette,
+  labelColor: string
+): OverlayLayer[] {
+  return [
+    {
+      id: 'hotspot-area',
+      type: 'fill',
+      paint: { 'fill-color': colors.hotspot, 'fill-opacity': 0.2 },
+    },
+    {
+      id: 'hotspot-outline',
+      type: 'line',
+      paint: {
+        'line-color': labelColor,
+        'line-opacity': 0.6,
+        'line-width': 1.5,
+      },
+    },
+    {
+      id: 'hotspot-label',
+      type: 'symbol',
+      minzoom: 14,
+      filter: ['has', 'label'],
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': [fonts.semiBold],
+        'text-size': 12,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.3],
+        'text-allow-overlap': true,
+      },
+      paint: {
+        'text-color': labelColor,
+        'text-halo-color': colors.labelHalo,
+        'text-halo-width': 1.6,
+      },
+    },
+  ];
+}
+
+export function buildHazardLayers(colors: MapPalette): OverlayLayer[] {
+  return [
+    {
+      id: 'hazard-cluster',
+      type: 'circle',
+      filter: ['!', IS_SINGLE_HAZARD],
+      paint: {
+        'circle-color': colors.cluster,
+        'circle-radius': [
+          'step',
+          ['get', 'hazardCount'],
+          14,
+          100,
+          18,
+          10_000,
+          25,
+        ],
+        'circle-stroke-color': colors.outline,
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      id: 'hazard-cluster-count',
+      type: 'symbol',
+      filter: ['!', IS_SINGLE_HAZARD],
+      layout: {
+        'text-field': ['to-string', ['get', 'hazardCount']],
+        'text-font': [fonts.semiBold],
+        'text-size': 13,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-color': colors.outline },
+    },
+    {
+      id: 'hazard-pin',
+      type: 'symbol',
+      filter: IS_SINGLE_HAZARD,
+      layout: {
+        'icon-image': ['get', 'type'],
+        'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.65, 16, 0.9],
+        'icon-allow-overlap': true,
+      },
+      paint: { 'icon-opacity': ['case', ['has', 'isQueued'], 0.55, 1] },
+    },
+  ];
+}
