@@ -35,7 +35,10 @@ export async function launchServices({
 
 /** Ends the app's timers, and returns a new phone that has only its storage. */
 export function restartDevice(device: FakeDevice): FakeDevice {
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  // Clearing the timers also resets the clock.
+  jest.setSystemTime(nowMs);
   device.connectivity.isOnline.set(false);
   return createFakeDevice(device.storage);
 }

@@ -26,7 +26,7 @@ export async function createAppServices(dependencies: AppDependencies) {
   const sharing = await loadSharing(core, tracking);
   const drive = await loadDrive(core, tracking, guidance, trips);
   startCarMirror(core, guidance, trips, drive);
-  startWatchAlerts(core);
+  const watchAlerts = startWatchAlerts(core);
 
   // Last, so that every store hears the results of writes from an earlier launch.
   core.session.runWhileSignedIn(() => {
@@ -44,5 +44,6 @@ export async function createAppServices(dependencies: AppDependencies) {
     sharing,
     tracking,
     trips,
+    watchAlerts,
   };
 }

@@ -2,6 +2,7 @@
 // are lost, so every query is refetched when it connects.
 
 import type { QueryClient } from '@tanstack/query-core';
+import { refetchQueries } from '../api/refetchQueries';
 import { Emitter, type Unsubscribe } from '../emitter';
 import type { EventSocket } from './eventSocket';
 
@@ -33,10 +34,8 @@ export function createRealtime(socket: EventSocket, queryClient: QueryClient) {
     });
   }
 
-  subscribeToEvent<{ resource: string }>(
-    'resourceChanged',
-    ({ resource }) =>
-      void queryClient.invalidateQueries({ queryKey: [resource] })
+  subscribeToEvent<{ resource: string }>('resourceChanged', ({ resource }) =>
+    refetchQueries(queryClient, [resource])
   );
 
   return { setToken, subscribeToEvent };

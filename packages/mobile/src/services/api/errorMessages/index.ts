@@ -18,6 +18,7 @@ const MESSAGES_BY_CODE: Record<string, string | undefined> = {
   unauthorized: 'You’ve been signed out. Sign in again.',
   forbidden: 'Your account isn’t allowed to do that.',
   not_found: 'This is no longer available.',
+  event_ended: 'This alert has already ended.',
   invalid_input: 'Check what you entered and try again.',
   request_too_large: 'That’s too large to send.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
