@@ -1,6 +1,8 @@
 import pytest
+from limits.storage import RedisStorage
 
 from tests.factories.accounts import UserFactory
+from tests.factories.trips import TripFactory
 
 REQUEST_LIMIT = 3
 
@@ -55,3 +57,24 @@ def test_forwarded_address_is_ignored_without_a_trusted_proxy(client):
     exhaust_limit(client)
 
     assert client.get("/api/me", headers={"X-Forwarded-For": "192.0.2.1"}).status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/api/panic-alerts", {}),
+        ("/api/panic-alerts/{id}/resolve", None),
+        ("/api/trips/{id}/start", None),
+        ("/api/trips/{id}/check-in", None),
+        ("/api/trips/{id}/extend", {"extensionMinutes": 15}),
+        ("/api/location-points", {"points": []}),
+    ],
+)
+def test_safety_write_is_not_counted_in_redis(user, user_client, monkeypatch, path, body):
+    trip = TripFactory(user=user)
+    counted_keys = []
+    monkeypatch.setattr(RedisStorage, "incr", lambda _, key, *__, **___: counted_keys.append(key))
+
+    user_client.post(path.format(id=trip.id), json=body)
+
+    assert counted_keys == []

@@ -10,8 +10,8 @@ from tests.factories.regions import RegionFactory
 from tests.factories.tracking import LocationPointFactory, format_time
 from tests.factories.trips import OverdueTripFactory
 from waykeep.features.deliveries.sender import send_due_deliveries
-from waykeep.features.deliveries.transports import GSM_CHARACTERS
 from waykeep.features.trips.deadlines import process_trip_deadlines
+from waykeep.gateways.sms_encoding import GSM_CHARACTERS
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ between segments, and encodes "`" as "§".
 
 from dataclasses import dataclass
 
+from anyascii import anyascii
 from smpplib import consts, gsm
 
 from waykeep.gateways.errors import MessageRejectedError
@@ -21,6 +22,14 @@ class EncodedSms:
     segments: list[bytes]
     data_coding: int
     esm_class: int
+
+
+def convert_to_gsm(text: str) -> str:
+    """Transliterate, since one other character more than doubles the number of segments."""
+    ascii_text = "".join(
+        character if character in GSM_CHARACTERS else anyascii(character) for character in text
+    )
+    return "".join(character if character in GSM_CHARACTERS else "?" for character in ascii_text)
 
 
 def encode_sms(body: str, reference: int) -> EncodedSms:

@@ -3,7 +3,6 @@
 from abc import ABC, abstractmethod
 from contextlib import ExitStack
 
-from anyascii import anyascii
 from flask import render_template
 
 from waykeep.core.config import get_settings
@@ -13,12 +12,7 @@ from waykeep.features.deliveries.messages import Message
 from waykeep.features.deliveries.models import Delivery
 from waykeep.gateways.email import EmailConnection, EmailMessage
 from waykeep.gateways.errors import GatewayError, MessageRejectedError
-
-# The GSM 03.38 default alphabet, without its extension table.
-GSM_CHARACTERS = frozenset(
-    "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./0123456789:;<=>?"
-    "¡ABCDEFGHIJKLMNOPQRSTUVWXYZÄÖÑÜ§¿abcdefghijklmnopqrstuvwxyzäöñüà"
-)
+from waykeep.gateways.sms_encoding import convert_to_gsm
 
 
 class Transport(ABC):
@@ -98,11 +92,3 @@ TRANSPORT_CLASSES: dict[Channel, type[Transport]] = {
     Channel.SMS: SmsTransport,
     Channel.EMAIL: EmailTransport,
 }
-
-
-def convert_to_gsm(text: str) -> str:
-    """Transliterate, since one other character more than doubles the number of segments."""
-    ascii_text = "".join(
-        character if character in GSM_CHARACTERS else anyascii(character) for character in text
-    )
-    return "".join(character if character in GSM_CHARACTERS else "?" for character in ascii_text)
