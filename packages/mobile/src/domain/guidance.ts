@@ -5,11 +5,13 @@ import { getDistanceMeters } from './geometry';
 import {
   advanceProgress,
   getInitialProgress,
+  MIN_VEHICLE_SPEED_METERS_PER_SECOND,
   type GuidanceProgress,
   type ProgressInput,
 } from './guidanceProgress';
 import {
   chooseAnnouncement,
+  DEPARTED_VOICE_STATE,
   INITIAL_VOICE_STATE,
   type VoiceState,
 } from './guidanceVoice';
@@ -48,9 +50,13 @@ export function createGuidanceState(
   index: RouteIndex,
   previous?: GuidanceState
 ): GuidanceState {
+  // A moving vehicle is already departing, and its first turn may be seconds away.
+  const isUnderWay =
+    (previous?.progress.speedMetersPerSecond ?? 0) >=
+    MIN_VEHICLE_SPEED_METERS_PER_SECOND;
   return {
     progress: getInitialProgress(index),
-    voice: INITIAL_VOICE_STATE,
+    voice: isUnderWay ? DEPARTED_VOICE_STATE : INITIAL_VOICE_STATE,
     lastReroute: previous?.lastReroute ?? null,
   };
 }

@@ -40,9 +40,10 @@ export interface ProgressInput {
 const MIN_OFF_ROUTE_METERS = 35;
 const OFF_ROUTE_FIX_COUNT = 3;
 const ARRIVAL_METERS = 20;
-// A receiver's heading is noise at lower speeds.
-const MIN_HEADING_SPEED_METERS_PER_SECOND = 2.5;
+/** At lower speeds, a receiver's heading is noise. */
+export const MIN_VEHICLE_SPEED_METERS_PER_SECOND = 2.5;
 const MIN_SEARCH_METERS = 60;
+const MAX_SEARCH_METERS = 200;
 const BEARING_SPAN_METERS = 15;
 // A maneuver stays current for this distance past its start. A roundabout starts
 // at its entry, and its exit number is needed until the exit.
@@ -104,7 +105,7 @@ export function getInitialProgress(index: RouteIndex): GuidanceProgress {
 
 /** Returns null while the user is too slow for the heading to be reliable. */
 export function getReliableHeading(fix: LocationFix): number | null {
-  return (fix.speedMetersPerSecond ?? 0) >= MIN_HEADING_SPEED_METERS_PER_SECOND
+  return (fix.speedMetersPerSecond ?? 0) >= MIN_VEHICLE_SPEED_METERS_PER_SECOND
     ? fix.headingDegrees
     : null;
 }
@@ -122,8 +123,7 @@ function matchFix(
   const searchMeters =
     unmatchedFixCount >= OFF_ROUTE_FIX_COUNT - 1
       ? Infinity
-      : MIN_SEARCH_METERS +
-        Math.min(2 * displacementMeters, MIN_SEARCH_METERS * 2);
+      : Math.min(MIN_SEARCH_METERS + 2 * displacementMeters, MAX_SEARCH_METERS);
   return matchToRoute(index, {
     position: fix,
     headingDegrees: getReliableHeading(fix),

@@ -23,6 +23,7 @@ interface VoiceInput {
 }
 
 export const INITIAL_VOICE_STATE: VoiceState = { stepIndex: 0, stage: 'none' };
+export const DEPARTED_VOICE_STATE: VoiceState = { stepIndex: 1, stage: 'none' };
 
 const LEAD_SECONDS = { maneuver: 5, prepare: 22 };
 const MIN_LEAD_METERS = {

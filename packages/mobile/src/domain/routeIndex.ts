@@ -164,6 +164,7 @@ export function matchToRoute(
       fromMeters,
       pathMeters[segmentIndex] + ruler.distance(start, nearest)
     );
+    if (travelledMeters > toMeters) break;
     const offsetMeters = getDistanceMeters(
       position,
       getPointAlong(index, travelledMeters)

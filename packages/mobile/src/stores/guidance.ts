@@ -15,10 +15,11 @@ import {
 import type { LocationFix } from '../domain/locationFix';
 import { createRouteIndex, type RouteIndex } from '../domain/routeIndex';
 import { fetchRoutes } from '../services/api/routes';
+import { loadAccountStore } from './accountStore';
 import type { CoreServices } from './coreServices';
 import {
+  guidanceSessionSchema,
   isResumable,
-  loadSavedSessionStore,
   type GuidanceSession,
 } from './guidanceSession';
 import type { Tracking } from './tracking';
@@ -55,12 +56,17 @@ const IDLE_STATE: GuidanceStoreState = {
 export async function loadGuidance(core: CoreServices, tracking: Tracking) {
   const { device, homeSheet, http, settingsStore, systemStatus, voiceQueue } =
     core;
-  const savedSessionStore = await loadSavedSessionStore(device.storage);
+  const savedSessionStore = await loadAccountStore(
+    core,
+    'guidance',
+    guidanceSessionSchema
+  );
   const store = createStore<GuidanceStoreState>(() => IDLE_STATE);
   let guidanceState: GuidanceState | undefined;
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
 
   function restartSignalTimer(): void {
+    if (store.getState().isSignalLost) store.setState({ isSignalLost: false });
     clearTimeout(signalTimer);
     signalTimer = setTimeout(
       () => store.setState({ isSignalLost: true }),
@@ -99,7 +105,6 @@ export async function loadGuidance(core: CoreServices, tracking: Tracking) {
   function handleFix(fix: LocationFix): void {
     const { session, routeIndex, isRerouting } = store.getState();
     if (!session || !routeIndex || !guidanceState) return;
-    if (!isUsableForGuidance(fix)) return;
     const { units, isVoiceOn } = settingsStore.getState();
     const { state, announcement, shouldReroute } = advanceGuidance(
       guidanceState,
@@ -113,10 +118,9 @@ export async function loadGuidance(core: CoreServices, tracking: Tracking) {
       }
     );
     guidanceState = state;
-    restartSignalTimer();
+    if (isUsableForGuidance(fix)) restartSignalTimer();
     store.setState({
       progress: state.progress,
-      isSignalLost: false,
       ...(state.progress.hasArrived && {
         session: null,
         completedSession: session,
@@ -129,7 +133,7 @@ export async function loadGuidance(core: CoreServices, tracking: Tracking) {
 
   function startSession(session: GuidanceSession): void {
     followRoute(session);
-    homeSheet.resetSheet({ kind: 'navigation' });
+    homeSheet.resetSheet();
   }
 
   function startGuidance({ destination, mode, route }: GuidanceRequest): void {
@@ -151,10 +155,18 @@ export async function loadGuidance(core: CoreServices, tracking: Tracking) {
 
   store.subscribe(({ session }, previous) => {
     if (session === previous.session) return;
-    savedSessionStore.setState({ session });
+    savedSessionStore.setState({ value: session });
     device.screenLock.setKeepAwake(session !== null);
     tracking.setDemand('navigation', session !== null);
     if (!session) clearTimeout(signalTimer);
+  });
+
+  // The navigation sheet is the base of the stack for as long as guidance runs,
+  // also when another feature resets the stack.
+  homeSheet.store.subscribe(({ entries }) => {
+    if (entries.length === 1 && store.getState().session) {
+      homeSheet.openSheet({ kind: 'navigation' });
+    }
   });
 
   settingsStore.subscribe(({ isVoiceOn }, previous) => {
@@ -164,9 +176,9 @@ export async function loadGuidance(core: CoreServices, tracking: Tracking) {
   core.location.fixes.subscribe(handleFix);
 
   core.session.runWhileSignedIn(() => {
-    const { session } = savedSessionStore.getState();
+    const session = savedSessionStore.getState().value;
     if (session && isResumable(session, Date.now())) startSession(session);
-    else savedSessionStore.setState({ session: null });
+    else savedSessionStore.setState({ value: null });
     return stopGuidance;
   });
 

@@ -2,9 +2,8 @@
 
 import { z, type ZodType } from 'zod';
 import type { Route, RouteKind, TripMode } from '../services/api/routes';
-import type { KeyValueStorage } from '../services/device/storage';
-import { loadPersistedStore } from '../services/persistedStore';
 import type { NamedPlace } from './homeSheet';
+import type { Region } from './region';
 
 export interface GuidanceSession {
   destination: NamedPlace;
@@ -60,7 +59,7 @@ const stepSchema = z.object({
   spokenInstruction: z.string(),
 });
 
-const sessionSchema: ZodType<GuidanceSession> = z.object({
+export const guidanceSessionSchema: ZodType<GuidanceSession> = z.object({
   destination: z.object({ name: z.string(), lat: z.number(), lng: z.number() }),
   mode: z.enum(['drive', 'bus', 'walk']),
   preferredKind: routeKindSchema,
@@ -77,15 +76,6 @@ const sessionSchema: ZodType<GuidanceSession> = z.object({
   }),
 });
 
-export function loadSavedSessionStore(storage: KeyValueStorage) {
-  return loadPersistedStore(
-    storage,
-    'guidance',
-    z.object({ session: sessionSchema.nullable() }),
-    { session: null }
-  );
-}
-
 export function isResumable(
   { routedAtMs, route }: GuidanceSession,
   nowMs: number
@@ -93,4 +83,9 @@ export function isResumable(
   return (
     nowMs < routedAtMs + route.durationSeconds * 1000 + MAX_RESUME_DELAY_MS
   );
+}
+
+/** Most countries drive on the right, which applies until the region has loaded. */
+export function getDrivingSide(region: Region | null): Region['drivingSide'] {
+  return region?.drivingSide ?? 'right';
 }

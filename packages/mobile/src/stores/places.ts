@@ -1,7 +1,7 @@
 // The places that the user chose recently. They stay on this phone.
 
 import { z } from 'zod';
-import { loadPersistedStore } from '../services/persistedStore';
+import { loadAccountStore } from './accountStore';
 import type { CoreServices } from './coreServices';
 
 const MAX_RECENT_PLACE_COUNT = 8;
@@ -17,28 +17,28 @@ export type RecentPlace = z.infer<typeof recentPlaceSchema>;
 
 export type Places = Awaited<ReturnType<typeof loadPlaces>>;
 
-export async function loadPlaces({ device, session }: CoreServices) {
-  const store = await loadPersistedStore(
-    device.storage,
+export async function loadPlaces(core: CoreServices) {
+  const store = await loadAccountStore(
+    core,
     'recentPlaces',
-    z.object({ recentPlaces: z.array(recentPlaceSchema) }),
-    { recentPlaces: [] }
+    z.array(recentPlaceSchema)
   );
 
   function addRecentPlace({ name, address, lat, lng }: RecentPlace): void {
-    store.setState(({ recentPlaces }) => ({
-      recentPlaces: [
-        { name, address, lat, lng },
-        ...recentPlaces.filter(place => place.lat !== lat || place.lng !== lng),
-      ].slice(0, MAX_RECENT_PLACE_COUNT),
-    }));
+    const otherPlaces = (store.getState().value ?? []).filter(
+      place => place.lat !== lat || place.lng !== lng
+    );
+    store.setState({
+      value: [{ name, address, lat, lng }, ...otherPlaces].slice(
+        0,
+        MAX_RECENT_PLACE_COUNT
+      ),
+    });
   }
 
   function clearRecentPlaces(): void {
-    store.setState({ recentPlaces: [] });
+    store.setState({ value: null });
   }
-
-  session.runWhileSignedIn(() => clearRecentPlaces);
 
   return { store, addRecentPlace, clearRecentPlaces };
 }

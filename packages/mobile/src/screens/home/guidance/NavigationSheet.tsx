@@ -1,5 +1,70 @@
-import type { SheetProps } from '../../../stores/homeSheet';
+// Turn-by-turn navigation. The guidance store opens and closes it.
+
+import { use } from 'react';
+import { useStore } from 'zustand';
+import { SheetActiveContext } from '../../../components/map/mapScene';
+import { MapSlot } from '../../../components/map/MapSlot';
+import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
+import { useServices } from '../../../context/ServicesContext';
+import type { SheetContent, SheetProps } from '../../../stores/homeSheet';
+import { DestinationPin } from '../route/DestinationPin';
+import { ArrivalPanel } from './ArrivalPanel';
+import { GuidancePanel } from './GuidancePanel';
+import { ManeuverBanner } from './ManeuverBanner';
+import { NavigationButtons } from './NavigationButtons';
+import { NavigationCamera } from './NavigationCamera';
+import { NavigationPositionPin } from './NavigationPositionPin';
+import { NavigationRouteLine } from './NavigationRouteLine';
+import { useGuidance } from './useGuidance';
+
+// The next turn stays visible above the content that opens during a drive.
+const KINDS_WITH_BANNER: SheetContent['kind'][] = [
+  'navigation',
+  'amenities',
+  'reportHazard',
+  'hazard',
+  'hotspot',
+];
 
 export function NavigationSheet(_props: SheetProps<'navigation'>) {
-  return null;
+  const isActive = use(SheetActiveContext);
+  const { isFollowing, resumeFollowing } = useCameraFollowing();
+  const session = useGuidance(state => state.session);
+  const completedSession = useGuidance(state => state.completedSession);
+  const routeIndex = useGuidance(state => state.routeIndex);
+  const topKind = useStore(
+    useServices().homeSheet.store,
+    ({ entries }) => entries[entries.length - 1].content.kind
+  );
+  const destination = (session ?? completedSession)?.destination;
+  if (!destination || !routeIndex) return null;
+
+  return (
+    <>
+      <NavigationRouteLine
+        routeIndex={routeIndex}
+        isDimmed={topKind === 'routePreview'}
+      />
+      <DestinationPin id="navigation-destination" coordinates={destination} />
+      <NavigationPositionPin
+        isHeadingUp={session !== null && isActive && isFollowing}
+      />
+      {session ? (
+        <>
+          <SheetActiveContext value={KINDS_WITH_BANNER.includes(topKind)}>
+            <MapSlot name="header">
+              <ManeuverBanner session={session} />
+            </MapSlot>
+          </SheetActiveContext>
+          <NavigationButtons
+            onRecentre={isFollowing ? undefined : resumeFollowing}
+          />
+          {isFollowing && <NavigationCamera />}
+          <GuidancePanel session={session} />
+        </>
+      ) : (
+        <ArrivalPanel destination={destination} />
+      )}
+    </>
+  );
 }

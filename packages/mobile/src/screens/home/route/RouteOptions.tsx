@@ -1,40 +1,17 @@
 // The routes to choose from, or why there is none.
 
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RouteOff from 'lucide-react-native/icons/route-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Notice, type NoticeProps } from '../../../components/feedback/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../context/PaletteContext';
-import { hasErrorCode } from '../../../services/api/ApiError';
-import { getErrorMessage } from '../../../services/api/errorMessages';
 import { spacing } from '../../../theme/metrics';
+import { describeRoutingError } from './describeRoutingError';
 import { ROUTE_CARD_HEIGHT, RouteCard } from './RouteCard';
 import { BUS_ESTIMATE_NOTE } from './tripModes';
 import type { RoutePreview } from './useRoutePreview';
-
-/** Offers a retry only where the same request may succeed. */
-export function describeRoutingError(
-  error: unknown,
-  onRetry: () => void
-): NoticeProps {
-  const message = getErrorMessage(error);
-  if (hasErrorCode(error, 'no_route')) {
-    return { icon: RouteOff, title: 'No route found', message };
-  }
-  if (hasErrorCode(error, 'outside_covered_area')) {
-    return { icon: MapPinOff, title: 'Outside the covered area', message };
-  }
-  const action = { label: 'Try again', onPress: onRetry };
-  return hasErrorCode(error, 'network_error')
-    ? { icon: WifiOff, title: 'No connection', message, action }
-    : { icon: CloudAlert, title: 'Couldn’t load this', message, action };
-}
 
 export function RouteOptions({ preview }: { preview: RoutePreview }) {
   const { mode, routes, selectedRoute, isLoading, error } = preview;
@@ -51,9 +28,7 @@ export function RouteOptions({ preview }: { preview: RoutePreview }) {
     );
   }
   if (error) {
-    return (
-      <Notice tone="warning" {...describeRoutingError(error, preview.retry)} />
-    );
+    return <Notice {...describeRoutingError(error, preview.retry)} />;
   }
   if (routes.length === 0) return null;
 

@@ -1,5 +1,171 @@
-import type { SheetProps } from '../../../stores/homeSheet';
+// The routes to a destination, from which navigation or a planned trip starts.
 
-export function RoutePreviewSheet(_props: SheetProps<'routePreview'>) {
-  return null;
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { ListRow } from '../../../components/controls/ListRow';
+import { Notice } from '../../../components/feedback/Notice';
+import { Row } from '../../../components/layout/Row';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { useServices } from '../../../context/ServicesContext';
+import { formatCount } from '../../../domain/formatting';
+import { useApproximateLocation } from '../../../hooks/useApproximateLocation';
+import { usePermission } from '../../../hooks/usePermission';
+import type { NamedPlace, SheetProps } from '../../../stores/homeSheet';
+import { CURRENT_LOCATION_NAME } from '../places/CurrentLocationRow';
+import { EndpointsCard } from './EndpointsCard';
+import { RouteLayers } from './RouteLayers';
+import { RouteOptions } from './RouteOptions';
+import { RouteStepList } from './RouteStepList';
+import { TripModeTabs } from './TripModeTabs';
+import { useMissingLocationNotice } from './useMissingLocationNotice';
+import { useRoutePreview } from './useRoutePreview';
+
+export function RoutePreviewSheet({
+  destination: initialDestination,
+  mode: initialMode = 'drive',
+  onClose,
+}: SheetProps<'routePreview'>) {
+  const { guidance, homeSheet } = useServices();
+  const { ensurePermission } = usePermission('location');
+  const [mode, setMode] = useState(initialMode);
+  const [destination, setDestination] = useState(initialDestination);
+  const [chosenOrigin, setChosenOrigin] = useState<NamedPlace>();
+  const [showsSteps, setShowsSteps] = useState(false);
+  const currentLocation = useApproximateLocation();
+  const origin = chosenOrigin ?? currentLocation;
+  const preview = useRoutePreview({ origin, destination, mode });
+  const route = preview.selectedRoute;
+  const locationNotice = useMissingLocationNotice(
+    'The route starts from your position, unless you choose a starting point.'
+  );
+
+  async function handleStart() {
+    if (route && (await ensurePermission())) {
+      guidance.startGuidance({ destination, mode, route });
+    }
+  }
+
+  function handleAddCheckIn() {
+    homeSheet.openSheet({
+      kind: 'planTrip',
+      origin: chosenOrigin,
+      destination,
+      mode,
+      routeKind: route?.kind,
+    });
+  }
+
+  function handleChangeOrigin() {
+    homeSheet.openSheet({
+      kind: 'placeSearch',
+      title: 'Where from?',
+      offersCurrentLocation: true,
+      onSelect: setChosenOrigin,
+    });
+  }
+
+  function handleChangeDestination() {
+    homeSheet.openSheet({
+      kind: 'placeSearch',
+      title: 'Where to?',
+      onSelect: setDestination,
+    });
+  }
+
+  const actions = (
+    <Row wraps>
+      <View style={styles.checkInButton}>
+        <Button
+          label="Add a check-in"
+          variant="secondary"
+          icon={ShieldCheck}
+          onPress={handleAddCheckIn}
+        />
+      </View>
+      <View style={styles.startButton}>
+        <Button
+          label="Start"
+          icon={Navigation2}
+          isDisabled={!route}
+          onPress={handleStart}
+        />
+      </View>
+    </Row>
+  );
+
+  return (
+    <>
+      <RouteLayers preview={preview} destination={destination} />
+      <SheetPanel
+        size={showsSteps && route ? 'full' : 'content'}
+        title={destination.name}
+        onClose={onClose}
+        header={
+          <TripModeTabs
+            mode={mode}
+            onChange={setMode}
+            durationsByMode={preview.durationsByMode}
+          />
+        }
+        footer={actions}
+      >
+        {origin ? (
+          <RouteOptions preview={preview} />
+        ) : (
+          <Notice {...locationNotice} />
+        )}
+        <EndpointsCard
+          origin={{
+            name:
+              chosenOrigin?.name ??
+              (origin ? CURRENT_LOCATION_NAME : 'Choose a starting point'),
+            isPlaceholder: !origin,
+            onPress: handleChangeOrigin,
+          }}
+          destination={{
+            name: destination.name,
+            onPress: handleChangeDestination,
+          }}
+        >
+          {route && (
+            <ListRow
+              title="Directions"
+              aria-expanded={showsSteps}
+              trailing={
+                <Row gap="xs">
+                  <AppText variant="detail" color="textSecondary">
+                    {formatCount(route.steps.length, 'step')}
+                  </AppText>
+                  <Icon
+                    icon={showsSteps ? ChevronUp : ChevronDown}
+                    size={18}
+                    color="textSecondary"
+                  />
+                </Row>
+              }
+              onPress={() => setShowsSteps(!showsSteps)}
+            />
+          )}
+        </EndpointsCard>
+        {showsSteps && route && (
+          <RouteStepList
+            steps={route.steps}
+            destinationName={destination.name}
+          />
+        )}
+      </SheetPanel>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  checkInButton: { flexGrow: 1 },
+  startButton: { flexGrow: 6 },
+});

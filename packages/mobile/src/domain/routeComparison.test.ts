@@ -1,0 +1,38 @@
+import {
+  getOffsetPoint as at,
+  NO_HAZARDS,
+} from '../../dev/fakes/server/placeRoutes';
+import { getDistanceMeters, toPosition } from './geometry';
+import {
+  findLabelPoint,
+  formatExtraTime,
+  formatHazardCounts,
+} from './routeComparison';
+
+test('hazard counts name only the kinds that occur', () => {
+  const counts = { ...NO_HAZARDS, potholeCount: 3, hotspotCount: 1 };
+
+  expect(formatHazardCounts(counts)).toBe('3 potholes and 1 crash hotspot');
+});
+
+test.each([
+  { seconds: 298, fastestSeconds: 188, expected: '2 min longer' },
+  { seconds: 215, fastestSeconds: 205, expected: '1 min longer' },
+  { seconds: 200, fastestSeconds: 188, expected: 'Same time' },
+])(
+  '$seconds s against $fastestSeconds s is "$expected"',
+  ({ seconds, fastestSeconds, expected }) => {
+    expect(formatExtraTime(seconds, fastestSeconds)).toBe(expected);
+  }
+);
+
+test('a label lies where its route differs from the other', () => {
+  const directPath = [at(0, 0), at(0, 1000)].map(toPosition);
+  const detourPath = [at(0, 0), at(0, 700), at(200, 850), at(0, 1000)].map(
+    toPosition
+  );
+
+  const point = findLabelPoint(detourPath, directPath);
+
+  expect(getDistanceMeters(point, at(200, 850))).toBeLessThan(50);
+});

@@ -1,0 +1,61 @@
+// Amenities with the distance, travel time and arrival time of each.
+
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/layout/Column';
+import { Divider } from '../../../components/layout/Divider';
+import { AppText } from '../../../components/text/AppText';
+import {
+  formatClockTime,
+  formatDistance,
+  formatTravelTime,
+} from '../../../domain/formatting';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useSetting } from '../../../hooks/useSetting';
+import type { Amenity } from '../../../services/api/routes';
+import { PLACE_ICONS } from '../places/placeIcons';
+import { PlaceRow } from '../places/PlaceRow';
+
+interface AmenityListProps {
+  amenities: Amenity[];
+  onSelect: (amenity: Amenity) => void;
+}
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+export function AmenityList({ amenities, onSelect }: AmenityListProps) {
+  const [units] = useSetting('units');
+  const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
+  return (
+    <View role="list" aria-label="Amenities">
+      {amenities.map((amenity, index) => (
+        <View key={amenity.id} role="listitem">
+          {index > 0 && <Divider />}
+          <PlaceRow
+            icon={PLACE_ICONS[amenity.category]}
+            name={amenity.name}
+            detail={[
+              formatDistance(amenity.distanceMeters, units),
+              amenity.address,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={
+              <Column align="flex-end" style={styles.times}>
+                <AppText variant="row" align="right">
+                  {formatTravelTime(amenity.durationSeconds)}
+                </AppText>
+                <AppText variant="detail" color="textSecondary" align="right">
+                  Arrive{' '}
+                  {formatClockTime(nowMs + amenity.durationSeconds * 1000)}
+                </AppText>
+              </Column>
+            }
+            onPress={() => onSelect(amenity)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ times: { maxWidth: '36%' } });

@@ -1,0 +1,42 @@
+// The end of guidance. An active trip still offers its check-in.
+
+import Flag from 'lucide-react-native/icons/flag';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/controls/Button';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { FollowingCamera } from '../../../components/map/FollowingCamera';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import { IconCircle } from '../../../components/text/IconCircle';
+import { useServices } from '../../../context/ServicesContext';
+import type { NamedPlace } from '../../../stores/homeSheet';
+import { TripControls } from '../trip/TripControls';
+
+const ARRIVAL_ZOOM = 16.5;
+const TITLE = 'You’ve arrived';
+
+export function ArrivalPanel({ destination }: { destination: NamedPlace }) {
+  const { guidance, trips } = useServices();
+  const hasActiveTrip = useStore(
+    trips.store,
+    state => state.activeTrip !== null
+  );
+  useAnnouncement(TITLE);
+  return (
+    <>
+      <FollowingCamera center={destination} zoom={ARRIVAL_ZOOM} />
+      <SheetPanel
+        title={TITLE}
+        subtitle={destination.name}
+        leading={<IconCircle icon={Flag} tone="success" size={48} />}
+        onClose={guidance.stopGuidance}
+        footer={
+          !hasActiveTrip && (
+            <Button label="Done" size="large" onPress={guidance.stopGuidance} />
+          )
+        }
+      >
+        <TripControls />
+      </SheetPanel>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+// The sheet during guidance: what remains, the trip's check-in, and the way out.
+
+import Fuel from 'lucide-react-native/icons/fuel';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Row } from '../../../components/layout/Row';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import { useServices } from '../../../context/ServicesContext';
+import type { GuidanceSession } from '../../../stores/guidanceSession';
+import { RouteStepList } from '../route/RouteStepList';
+import { TripControls } from '../trip/TripControls';
+import { DRIVING_BUTTON_SIZE } from './NavigationButtons';
+import { RemainingSummary } from './RemainingSummary';
+import { useGuidance } from './useGuidance';
+
+export function GuidancePanel({ session }: { session: GuidanceSession }) {
+  const { feedback, guidance, homeSheet } = useServices();
+  const [showsSteps, setShowsSteps] = useState(false);
+  const nextStepIndex = useGuidance(state => state.progress?.nextStepIndex);
+
+  // Android's Back is easy to trigger by accident with the phone in a mount.
+  async function handleBack() {
+    if (showsSteps) return setShowsSteps(false);
+    const isConfirmed = await feedback.askConfirmation({
+      title: 'End navigation?',
+      confirmLabel: 'End navigation',
+      cancelLabel: 'Keep going',
+    });
+    if (isConfirmed) guidance.stopGuidance();
+  }
+
+  const summaryRow = (
+    <Row>
+      <RemainingSummary
+        isExpanded={showsSteps}
+        onPress={() => setShowsSteps(!showsSteps)}
+      />
+      <IconButton
+        icon={Fuel}
+        label="Amenities"
+        size={DRIVING_BUTTON_SIZE}
+        color="text"
+        onPress={() => homeSheet.openSheet({ kind: 'amenities' })}
+      />
+      <IconButton
+        icon={X}
+        label="End navigation"
+        size={DRIVING_BUTTON_SIZE}
+        color="text"
+        onPress={guidance.stopGuidance}
+      />
+    </Row>
+  );
+
+  return (
+    <SheetPanel
+      size={showsSteps ? 'half' : 'content'}
+      header={summaryRow}
+      onClose={handleBack}
+    >
+      <TripControls />
+      {showsSteps && (
+        <RouteStepList
+          steps={session.route.steps.slice(nextStepIndex)}
+          destinationName={session.destination.name}
+        />
+      )}
+    </SheetPanel>
+  );
+}

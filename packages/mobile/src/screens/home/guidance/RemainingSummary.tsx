@@ -1,0 +1,60 @@
+// The time and distance that remain, and the arrival time. It opens the step list.
+
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import { AppText } from '../../../components/text/AppText';
+import {
+  formatClockTime,
+  formatDistance,
+  formatTravelTime,
+} from '../../../domain/formatting';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useSetting } from '../../../hooks/useSetting';
+import { useGuidance } from './useGuidance';
+
+interface RemainingSummaryProps {
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+const CLOCK_INTERVAL_MS = 5000;
+const MAX_FONT_SCALE = 1.4;
+
+export function RemainingSummary({
+  isExpanded,
+  onPress,
+}: RemainingSummaryProps) {
+  const [units] = useSetting('units');
+  const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
+  const progress = useGuidance(state => state.progress);
+  if (!progress) return null;
+  const { remainingMeters, remainingSeconds } = progress;
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      accessibilityHint="Lists the remaining directions"
+      onPress={onPress}
+      style={styles.summary}
+    >
+      <AppText
+        variant="display"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatTravelTime(remainingSeconds)}
+      </AppText>
+      <AppText
+        variant="row"
+        weight="medium"
+        color="textSecondary"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDistance(remainingMeters, units)} ·{' '}
+        {formatClockTime(nowMs + remainingSeconds * 1000)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1 } });
