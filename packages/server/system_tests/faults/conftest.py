@@ -49,6 +49,7 @@ def running_system(postgres_server, redis_server):
 @pytest.fixture
 def system(running_system, postgres_server, redis_server):
     """Healthy at the start of the test. A fault that the test leaves is undone."""
+    assert running_system.worker.poll() is None, "the worker exited after an earlier fault"
     with print_log(running_system.deployment):
         wait_until(lambda: get_health(running_system.api_url).json()["status"] == "ok")
         yield running_system

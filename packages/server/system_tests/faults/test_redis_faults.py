@@ -7,8 +7,20 @@ from dev.processes import wait_until
 from dev.socket_client import SocketClient
 from system_tests.api_user import get_health, skip_answer_timeout
 from system_tests.faults.services import RedisServer
+from waykeep.features.trips.tasks import process_trip_deadlines
 
 with_each_outage = pytest.mark.parametrize("start_outage", [RedisServer.freeze, RedisServer.kill])
+
+
+def wait_for_next_scans(system):
+    """Wait for two, since the first may have been queued before this call."""
+    scan_times = set()
+
+    def count_scan_times():
+        scan_times.add(get_health(system.api_url).json()["lastDeadlineScanAt"])
+        return len(scan_times)
+
+    wait_until(lambda: count_scan_times() > 2)
 
 
 def test_no_alert_is_lost_when_redis_is_flushed(
@@ -51,6 +63,20 @@ def test_trip_that_became_overdue_in_an_outage_alerts_its_contacts(
     skip_answer_timeout(user, trip)
 
     wait_until(lambda: list_unreached_contacts() == [])
+
+
+def test_worker_that_holds_a_task_resumes_after_redis_restarts(system, redis_server):
+    # The worker acknowledges a delayed task only when it starts.
+    process_trip_deadlines.apply_async(countdown=3600)
+    wait_for_next_scans(system)
+    log_length = len(system.deployment.read_log())
+
+    redis_server.kill()
+    wait_until(lambda: "Connection to broker lost" in system.deployment.read_log()[log_length:])
+    redis_server.start()
+
+    wait_for_next_scans(system)
+    assert system.worker.poll() is None
 
 
 def test_location_and_check_in_are_stored_while_redis_is_frozen(redis_server, user):

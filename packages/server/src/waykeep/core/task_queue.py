@@ -99,8 +99,13 @@ def configure_task_queue(
         broker_transport_options={
             **REDIS_TIMEOUT_OPTIONS,
             "max_retries": 0,
+            # The next scan replaces a lost task. With the emulation, a worker that holds a task
+            # exits when it loses its connection.
+            "ack_emulation": False,
             "global_keyprefix": f"{settings.redis_key_prefix}:",
         },
+        # By default, a worker exits after 100 attempts to reconnect.
+        broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
         worker_pool="threads",
