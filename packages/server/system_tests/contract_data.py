@@ -12,7 +12,7 @@ from tests.factories.drivers import DriverProfileFactory
 from tests.factories.links import LinkFactory
 from tests.factories.panic import PanicAlertFactory
 from tests.factories.tours import BookingFactory, TourOfferFactory
-from tests.factories.trips import ActiveTripFactory, TripFactory
+from tests.factories.trips import AlertedTripFactory, TripFactory
 from waykeep.core.database import db
 from waykeep.features.hazards.models import Hazard
 from waykeep.features.moderation.models import ModerationCase
@@ -46,7 +46,7 @@ def create_alert_values(user):
     alert = user.raise_panic()
     other_alert = PanicAlertFactory()
     user_as_contact = ContactFactory(owner=other_alert.user, email=user.email)
-    trips = [factory(user=user.account) for factory in (TripFactory, ActiveTripFactory)]
+    trips = [factory(user=user.account) for factory in (TripFactory, AlertedTripFactory)]
     current_time = datetime.now(UTC)
     return {
         ("path.contact_id",): [user.add_contact()["id"]],

@@ -5,7 +5,7 @@ import sys
 
 import pytest
 
-from dev.deployment import SERVER_DIRECTORY
+from dev.deployment import API_COMMAND, SERVER_DIRECTORY
 from dev.seeds.region import DEMO_COUNTRY_CODE, DEMO_EXTRACT_PATH
 from system_tests.contract_data import create_known_values, format_schemathesis_config
 from waykeep.features.accounts.service import grant_moderator_role
@@ -29,8 +29,15 @@ def demo_region(cluster):
     assert result.returncode == 0, result.stderr
 
 
+@pytest.fixture(scope="module")
+def api_url(cluster):
+    # Gunicorn answers a long generated query itself, with a 414 in HTML.
+    return cluster.deployment.start_api([*API_COMMAND, "--limit-request-line", "0"])
+
+
 @pytest.fixture
-def moderator(demo_region, user):
+def moderator(demo_region, api_url, user):
+    user.api_url = api_url
     grant_moderator_role(user.email)
     return user
 
