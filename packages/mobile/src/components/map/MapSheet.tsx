@@ -19,13 +19,22 @@ interface MapSheetProps extends PropsWithChildren {
 export function MapSheet({ sheetTop, children }: MapSheetProps) {
   const { store } = useMapScene();
   const sheetRef = useRef<BottomSheet>(null);
+  const indexRef = useRef(2);
   const detents = useStore(store, state => state.sheetDetents);
 
+  // The sheet follows new heights at its own index, but takes them up on the UI
+  // thread. A snap before that would move it to a position from the old heights.
   useEffect(() => {
-    sheetRef.current?.snapToIndex(detents.initialIndex);
+    if (indexRef.current === detents.initialIndex) return;
+    const snap = () => sheetRef.current?.snapToIndex(detents.initialIndex);
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(snap);
+    });
+    return () => cancelAnimationFrame(frameId);
   }, [detents]);
 
   function handleChange(index: number) {
+    indexRef.current = index;
     const sheetHeight = detents.heights[index];
     if (sheetHeight) store.setState({ sheetHeight });
   }
