@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select
@@ -36,6 +36,14 @@ def test_watcher_sees_the_traveller_and_their_last_point(watcher_client, watch_u
 @pytest.mark.parametrize("kind", ["trip"])
 def test_watcher_of_a_trip_sees_its_destination(watcher_client, watch_url):
     assert watcher_client.get(watch_url).json["trip"]["destination"]["name"] == "Larvotto Beach"
+
+
+def test_watch_has_the_server_time(watcher_client, watch_url, clock):
+    clock.advance_time(minutes=1)
+
+    watch = watcher_client.get(watch_url).json
+
+    assert datetime.fromisoformat(watch["serverTime"]) == clock.get_current_time()
 
 
 def test_token_gives_the_same_watch_as_the_app(watcher_client, watch_url, link):

@@ -1,5 +1,7 @@
+import { PastEventScreen } from './PastEventScreen';
 import { WatchingScreen } from './WatchingScreen';
 
 export const activityScreens = {
+  PastEvent: PastEventScreen,
   Watching: WatchingScreen,
 };

@@ -81,6 +81,8 @@ class WatchResponse(WatchSummaryResponse):
     """Once the event has ended, it has no phone number, location, trail or trip."""
 
     status: WatchStatus
+    # Lets a phone with a wrong clock compute ages and the end time.
+    server_time: datetime
     time_zone: str
     is_opted_out: bool
     traveller_phone: str | None

@@ -50,6 +50,7 @@ def build_watch(link: Link) -> WatchResponse:
     return WatchResponse(
         **dict(summary),
         status=get_status(is_open, location.last_seen_at or summary.started_at),
+        server_time=get_current_time(),
         time_zone=event.user.time_zone,
         is_opted_out=link.contact.is_opted_out,
         traveller_phone=event.user.phone if is_open else None,

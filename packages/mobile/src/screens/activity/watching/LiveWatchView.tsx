@@ -1,0 +1,68 @@
+// An open watch: the traveller on the map, above what the contact can do.
+
+import { useState } from 'react';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { MapLayout } from '../../../components/map/MapLayout';
+import { SheetPanel } from '../../../components/map/SheetPanel';
+import { TripDriverRow } from '../../../components/safety/TripDriverRow';
+import { AppText } from '../../../components/text/AppText';
+import { Avatar } from '../../../components/text/Avatar';
+import { formatTimeWithDay } from '../../../domain/tripSchedule';
+import { isAlert } from '../../../domain/watch';
+import { describeWatch } from '../../../domain/watchMessages';
+import { useInitialCamera } from '../../../hooks/useInitialCamera';
+import type { Watch } from '../../../services/api/watches';
+import { useTodayMs } from '../useTodayMs';
+import { AlertActions } from './AlertActions';
+import { OptOutControl } from './OptOutControl';
+import { ResponderNotice } from './ResponderNotice';
+import { ShareActions } from './ShareActions';
+import { TrackReadouts } from './TrackReadouts';
+import { TrackTrail } from './TrackTrail';
+import { TravellerPin } from './TravellerPin';
+import { useTrackStore } from './useTrackStore';
+import { WATCH_ZOOM, WatchCamera } from './WatchCamera';
+import { WatchStatusBadge } from './WatchStatusBadge';
+
+export function LiveWatchView({ watch }: { watch: Watch }) {
+  const { travellerName, lastPoint, trip } = watch;
+  const todayMs = useTodayMs();
+  const userCamera = useInitialCamera();
+  const [initialCamera] = useState(
+    lastPoint ? { center: lastPoint, zoom: WATCH_ZOOM } : userCamera
+  );
+  const trackProps = { watch, trackStore: useTrackStore(watch) };
+  const { title, summary } = describeWatch(watch, todayMs);
+  const Actions = isAlert(watch) ? AlertActions : ShareActions;
+
+  return (
+    <MapLayout initialCamera={initialCamera} showsTraffic={false}>
+      <TrackTrail trackStore={trackProps.trackStore} />
+      <TravellerPin {...trackProps} />
+      <WatchCamera trackStore={trackProps.trackStore} />
+      <SheetPanel
+        title={isAlert(watch) ? title : travellerName}
+        subtitle={summary}
+        leading={<Avatar name={travellerName} size={48} />}
+        trailing={!isAlert(watch) && <WatchStatusBadge {...trackProps} />}
+        footer={<Actions {...trackProps} />}
+      >
+        {trip && (
+          <AppText variant="compact" weight="regular" color="textSecondary">
+            Due at {trip.destination.name} at{' '}
+            {formatTimeWithDay(trip.expectedArriveAt, todayMs)}. No check-in,
+            and no reply when we asked “Are you safe?”
+          </AppText>
+        )}
+        <TrackReadouts {...trackProps} />
+        {trip?.driver && (
+          <RowGroup>
+            <TripDriverRow driver={trip.driver} />
+          </RowGroup>
+        )}
+        {isAlert(watch) && <ResponderNotice watch={watch} />}
+        <OptOutControl watch={watch} />
+      </SheetPanel>
+    </MapLayout>
+  );
+}
