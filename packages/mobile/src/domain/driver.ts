@@ -20,8 +20,8 @@ export function formatVehicleSize({ vehicleType, seats }: Vehicle): string {
   return `${VEHICLE_LABELS[vehicleType]} · ${formatCount(seats, 'seat')}`;
 }
 
-/** Returns "Black Renault Trafic", or "Black van" or "Van" with less to go on. */
-export function formatVehicleName(vehicle: Vehicle): string {
+/** Returns "Black Renault Trafic", or "Black van" without a make. */
+export function formatVehicleName(vehicle: Omit<Vehicle, 'seats'>): string {
   const { vehicleType, make, colour } = vehicle;
   const name = [colour, make || vehicleType].filter(Boolean).join(' ');
   return name[0].toUpperCase() + name.slice(1);
@@ -29,4 +29,10 @@ export function formatVehicleName(vehicle: Vehicle): string {
 
 export function formatRating(ratingAverage: number): string {
   return ratingAverage.toFixed(1);
+}
+
+export function formatRatingCount(ratingCount: number): string {
+  return ratingCount > 0
+    ? formatCount(ratingCount, 'rating')
+    : 'No ratings yet';
 }

@@ -1,5 +1,5 @@
 import type { PickedPhoto } from '../device/pickers';
-import { hasErrorCode } from './ApiError';
+import { ApiError, hasErrorCode } from './ApiError';
 import type { HttpClient } from './httpClient';
 import type { Schemas } from './types';
 
@@ -99,10 +99,18 @@ export async function uploadDriverPhoto(
 ): Promise<void> {
   const body = new FormData();
   body.append('photo', photo.formPart as Blob);
-  // With plain `put`, axios labels React Native's FormData as URL-encoded.
-  await http.putForm('/me/driver-profile/photo', body, {
-    timeout: PHOTO_UPLOAD_TIMEOUT_MS,
-  });
+  try {
+    await http.put('/me/driver-profile/photo', body, {
+      timeout: PHOTO_UPLOAD_TIMEOUT_MS,
+    });
+  } catch (error) {
+    // A proxy's refusal has the status but no code.
+    if (error instanceof ApiError && error.status === 413) {
+      const fields = { photo: error.message };
+      throw new ApiError(413, 'photo_too_large', error.message, fields);
+    }
+    throw error;
+  }
 }
 
 export async function deleteDriverPhoto(http: HttpClient): Promise<void> {

@@ -1,0 +1,38 @@
+// A star and the average rating, followed by further facts.
+
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+import { formatRating } from '../../domain/driver';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
+
+interface RatingLineProps {
+  /** Null without ratings. */
+  average: number | null;
+  details: string[];
+}
+
+export function RatingLine({ average, details }: RatingLineProps) {
+  const isRated = average !== null;
+  return (
+    <Row gap="xs" align="flex-start">
+      <View style={styles.star}>
+        <Icon
+          icon={Star}
+          size={14}
+          color={isRated ? 'rating' : 'textSecondary'}
+          isFilled={isRated}
+        />
+      </View>
+      <AppText variant="detail" color="textSecondary">
+        <AppText variant="detail" weight="semiBold">
+          {isRated ? formatRating(average) : 'New'}
+        </AppText>
+        {details.map(detail => ` · ${detail}`).join('')}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ star: { marginTop: 2 } });
