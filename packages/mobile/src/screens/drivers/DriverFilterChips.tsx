@@ -1,0 +1,79 @@
+// The area and vehicle filters, in one row that scrolls sideways.
+
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import {
+  getDriverAreasQuery,
+  type DriverFilter,
+} from '../../services/api/drivers';
+import { spacing } from '../../theme/metrics';
+import { VEHICLE_OPTIONS } from './vehicleOptions';
+
+export type ChipFilter = Omit<DriverFilter, 'query'>;
+
+interface DriverFilterChipsProps {
+  filter: ChipFilter;
+  onChange: (changes: ChipFilter) => void;
+}
+
+const ALL_AREAS_LABEL = 'All areas';
+
+export function DriverFilterChips({
+  filter,
+  onChange,
+}: DriverFilterChipsProps) {
+  const { feedback, http, queryClient } = useServices();
+
+  const chooseAreaAction = useAction(async () => {
+    const areas = await queryClient.fetchQuery(getDriverAreasQuery(http));
+    const choices = [
+      { label: ALL_AREAS_LABEL, area: undefined },
+      ...areas.map(({ name, driverCount }) => ({
+        label: `${name} (${driverCount})`,
+        area: name,
+      })),
+    ];
+    const changes = await feedback.showDialog<ChipFilter>({
+      title: 'Choose an area',
+      options: choices.map(({ label, area }) => ({
+        label,
+        value: { area },
+        variant: area === filter.area ? 'primary' : 'neutral',
+      })),
+    });
+    if (changes) onChange(changes);
+  });
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        role="button"
+        label={filter.area ?? ALL_AREAS_LABEL}
+        trailingIcon={ChevronDown}
+        isSelected={filter.area !== undefined}
+        onPress={chooseAreaAction.mutate}
+      />
+      <ChipGroup
+        label="Vehicle type"
+        options={[{ value: undefined, label: 'All' }, ...VEHICLE_OPTIONS]}
+        value={filter.vehicleType}
+        onChange={vehicleType => onChange({ vehicleType })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.s, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,64 @@
+// One date that a tour can be booked for.
+
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { Card } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
+import {
+  formatSeatsLeft,
+  formatTourDate,
+  type TourDate,
+} from '../../domain/tour';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+
+interface TourDateOptionProps extends TourDate {
+  isSelected: boolean;
+  showsSeatsLeft?: boolean;
+  onSelect: (date: string) => void;
+}
+
+export function TourDateOption({
+  date,
+  seatsLeft,
+  isSelected,
+  showsSeatsLeft,
+  onSelect,
+}: TourDateOptionProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={seatsLeft <= 0}
+      onPress={() => onSelect(date)}
+    >
+      <Card isPadded={false} isSelected={isSelected} style={styles.card}>
+        <AppText
+          variant="compact"
+          weight="semiBold"
+          color={isSelected ? 'accent' : 'text'}
+        >
+          {formatTourDate(date)}
+        </AppText>
+        {showsSeatsLeft && (
+          <AppText
+            variant="detail"
+            color={isSelected ? 'accent' : 'textSecondary'}
+          >
+            {formatSeatsLeft(seatsLeft)}
+          </AppText>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.m,
+    paddingVertical: spacing.s,
+    borderRadius: radii.m,
+  },
+});
