@@ -1,6 +1,5 @@
 // The phone's implementation of every device interface.
 
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../services/device/device';
@@ -22,6 +21,7 @@ import { createNativePermissions } from './permissions';
 import { nativePhotoPicker } from './photoPicker';
 import { nativeScreenLock } from './screenLock';
 import { nativeSpeech } from './speech';
+import { createNativeStorage } from './storage';
 import { nativeVibration } from './vibration';
 
 export function createNativeDevice(mapboxAccessToken: string | null): Device {
@@ -42,7 +42,7 @@ export function createNativeDevice(mapboxAccessToken: string | null): Device {
     photoPicker: nativePhotoPicker,
     screenLock: nativeScreenLock,
     speech: nativeSpeech,
-    storage: createAsyncStorage('waykeep'),
+    storage: createNativeStorage(),
     vibration: nativeVibration,
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
