@@ -65,7 +65,7 @@ test('a hazard ahead vibrates and speaks once, and not again on the same drive',
 }) => {
   const page = await openPhone(await createAccount());
   await startDriving(page, BOULEVARD_PATH, 4);
-  await expect(page.getByText('Pothole ahead')).toBeVisible();
+  await expect(page.getByText('Pothole ahead', { exact: true })).toBeVisible();
   await expect(page.getByText('Pothole still there?')).toBeVisible();
   await waitUntilStopped(page);
 

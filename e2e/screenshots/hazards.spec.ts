@@ -51,7 +51,7 @@ test('hazard detail', async ({ openPhone }) => {
   await moveTo(page, { lat: 43.733687, lng: 7.421656 });
   await captureScreen(page, 'hazard-detail');
 
-  await pressButton(page, 'Report this hazard to the moderators');
+  await pressButton(page, 'Report a problem');
   await captureScreen(page, 'hazard-report-reasons');
   await pressButton(page, 'Cancel');
 
@@ -117,7 +117,7 @@ test('a drive', async ({ openPhone }) => {
     () => window.simulator.services.drive.hazardCache.getCache().hazards.length
   );
   await holdAtSpeed(page, 0);
-  await expect(page.getByText('Pothole ahead')).toBeVisible();
+  await expect(page.getByText('Pothole ahead', { exact: true })).toBeVisible();
   await captureScreen(page, 'hazard-warning');
 
   // Both of the following close on a timer, which would end before the capture.

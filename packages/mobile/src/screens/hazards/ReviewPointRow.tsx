@@ -47,8 +47,8 @@ export function ReviewPointRow({
   return (
     <Column>
       <ListRow
-        title={`${age}, at ${speed}`}
-        subtitle={`${point.kind === 'jolt' ? 'Jolt' : 'Bump'} of ${event.peakG.toFixed(1)} g`}
+        title={age}
+        subtitle={`${point.kind === 'jolt' ? 'Jolt' : 'Bump'} of ${event.peakG.toFixed(1)} g at ${speed}`}
         leading={<PointNumber point={point} />}
         trailing={badge}
         accessibilityHint="Shows this point on the map"

@@ -117,7 +117,9 @@ describe('the Pothole prompt', () => {
 
   test('waits while an SOS is active', async () => {
     const { device, services } = await renderAfterJolts([2.2]);
-    act(() => services.tracking.setDemand('panic', true));
+    act(() => services.panic.raiseAlert());
+    await advanceTime();
+    act(() => services.screenRequests.showScreen({ screen: 'Home' }));
 
     await finishDrive(device);
 

@@ -5,11 +5,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { IconButton } from '../../../components/controls/IconButton';
+import { TextLink } from '../../../components/controls/TextLink';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { HazardIcon } from '../../../components/hazards/HazardIcon';
+import { Row } from '../../../components/layout/Row';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { useServices } from '../../../context/ServicesContext';
 import { HAZARD_NAMES } from '../../../domain/hazardText';
@@ -68,16 +69,6 @@ export function HazardSheet({ hazardId, onClose }: SheetProps<'hazard'>) {
         title={HAZARD_NAMES[hazard.type]}
         subtitle={subtitle}
         leading={<HazardIcon type={hazard.type} hasTile />}
-        trailing={
-          isActive && (
-            <IconButton
-              icon={Flag}
-              label="Report this hazard to the moderators"
-              size={32}
-              onPress={() => reportContent('hazard', hazardId)}
-            />
-          )
-        }
         footer={isActive && <NoteComposer hazardId={hazardId} />}
         onClose={onClose}
       >
@@ -105,6 +96,15 @@ export function HazardSheet({ hazardId, onClose }: SheetProps<'hazard'>) {
           />
         )}
         <HazardNotes hazardId={hazardId} hazardQuery={query} />
+        {isActive && (
+          <Row>
+            <TextLink
+              icon={Flag}
+              label="Report a problem"
+              onPress={() => reportContent('hazard', hazardId)}
+            />
+          </Row>
+        )}
       </SheetPanel>
     </>
   );

@@ -13,7 +13,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
 import { fieldLimits } from '../../../services/api/generated/fieldLimits';
 import { buildNoteWrite } from '../../../services/api/hazards';
-import { spacing } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import { useIsAtWheel } from './useIsAtWheel';
 
 const { maxLength } = fieldLimits.HazardNoteRequest.text;
@@ -51,7 +51,11 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
       value={draft}
       maxLength={maxLength}
       readOnly={isPending}
+      multiline
+      numberOfLines={draft ? 3 : 1}
       enterKeyHint="send"
+      submitBehavior="blurAndSubmit"
+      style={styles.input}
       onChangeText={setDraft}
       onSubmitEditing={handleSend}
       accessory={
@@ -83,6 +87,7 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
 }
 
 const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE },
   counter: { flexShrink: 0 },
   sendButton: { marginLeft: -spacing.s, marginRight: -spacing.m },
 });
