@@ -7,6 +7,7 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { Row } from './Row';
+import { useIsNarrowPhone } from './useIsNarrowPhone';
 
 interface FigureRowProps {
   figures: { value: string; label: string; icon?: LucideIcon }[];
@@ -14,6 +15,7 @@ interface FigureRowProps {
 
 export function FigureRow({ figures }: FigureRowProps) {
   const palette = usePalette();
+  const isNarrow = useIsNarrowPhone();
   return (
     <View style={styles.row}>
       {figures.map(({ value, label, icon }, index) => (
@@ -26,7 +28,7 @@ export function FigureRow({ figures }: FigureRowProps) {
             { borderColor: palette.border },
           ]}
         >
-          <AppText variant="title" isTabular>
+          <AppText variant={isNarrow ? 'row' : 'title'} isTabular>
             {value}
           </AppText>
           <Row gap="xs">

@@ -149,13 +149,12 @@ function ActiveSheetPanel({
         </View>
       </BottomSheetScrollView>
       <View
-        style={[
-          styles.footer,
-          { paddingBottom: Math.max(bottomInset, footer ? spacing.m : 0) },
-        ]}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {footer}
+        <View style={styles.footer}>{footer}</View>
+        <View
+          style={{ height: Math.max(bottomInset, footer ? spacing.m : 0) }}
+        />
       </View>
     </>
   );

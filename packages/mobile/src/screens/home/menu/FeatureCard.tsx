@@ -2,13 +2,13 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import { IconCircle } from '../../../components/text/IconCircle';
-import { NARROW_PHONE_WIDTH, spacing } from '../../../theme/metrics';
+import { spacing } from '../../../theme/metrics';
 
 interface FeatureCardProps {
   icon: LucideIcon;
@@ -23,7 +23,7 @@ export function FeatureCard({
   subtitle,
   onPress,
 }: FeatureCardProps) {
-  const isNarrow = useSafeAreaFrame().width < NARROW_PHONE_WIDTH;
+  const isNarrow = useIsNarrowPhone();
   return (
     <Touchable onPress={onPress} style={styles.touchArea}>
       <Card style={styles.card}>
