@@ -31,8 +31,8 @@ test('the contact list and editor', async ({ openPhone }) => {
   });
   await createContact(account, {
     name: 'Daniel Okafor',
-    phone: '+16585550142',
     email: null,
+    viaSms: false,
   });
   const page = await openPhone(account);
   await page.getByRole('tab', { name: 'Contacts' }).click();

@@ -144,6 +144,20 @@ test('a new SOS withdraws an unsent "I’m safe"', async () => {
   expect(app.server.panic.alerts).toMatchObject([{ status: 'active' }]);
 });
 
+test('an unsent SOS does not show the alert that ended just before it', async () => {
+  const app = await launchPanic();
+  await app.raiseAlert();
+  app.server.addRoute('POST', '/panic-alerts', () => new Promise(() => {}));
+
+  app.panic.resolveAlert();
+  await app.raiseAlert();
+
+  expect(app.panic.store.getState()).toMatchObject({
+    phase: 'raising',
+    alert: null,
+  });
+});
+
 test('a second SOS keeps the alert that the server returns', async () => {
   const app = await launchPanic();
   await app.raiseAlert();

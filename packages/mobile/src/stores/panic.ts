@@ -53,7 +53,13 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
       hasQueuedResolve: writes.some(isResolveWrite),
       wasRefused,
     });
-    store.setState({ phase, alert, queuedAtMs: writes[0]?.queuedAtMs ?? null });
+    // The messages of an earlier alert must not pass for those of a new SOS.
+    const isEarlierAlert = isEmergency(phase) && !alert?.isOpen;
+    store.setState({
+      phase,
+      alert: isEarlierAlert ? null : alert,
+      queuedAtMs: writes[0]?.queuedAtMs ?? null,
+    });
     tracking.setDemand('panic', isEmergency(phase));
   }
 

@@ -2,7 +2,7 @@
 
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CHANNELS } from '../../domain/contacts';
 import {
   getFailureExplanation,
@@ -39,46 +39,57 @@ export function RecipientRow({
     .filter(({ state }) => state === 'failed')
     .map(({ id }) => id);
   const explanation = getFailureExplanation(deliveries);
+  const isAnySent = deliveries.some(({ state }) => state === 'sent');
   // "Seen" refers to the alert, and would be read as "seen the all-clear".
-  const hasStatus = !deliveries.some(isAllClear);
+  const hasStatus =
+    (isAnySent || recipient.seenAt !== null) && !deliveries.some(isAllClear);
 
   return (
-    <Row style={styles.row}>
-      <Column isFlexible gap="s">
-        <Row>
-          <Avatar name={recipient.name} size={28} />
-          <Row wraps justify="space-between" style={styles.heading}>
-            <AppText variant="row">{recipient.name}</AppText>
-            {hasStatus && <RecipientStatus recipient={recipient} />}
+    <Column gap="s" style={styles.row}>
+      <Row>
+        <Column isFlexible gap="s">
+          <Row>
+            <Avatar name={recipient.name} size={28} />
+            <View style={styles.heading}>
+              <AppText variant="row">{recipient.name}</AppText>
+              {hasStatus && <RecipientStatus recipient={recipient} />}
+            </View>
           </Row>
-        </Row>
-        <Row wraps gap="xs">
-          {sortedDeliveries.map(delivery => (
-            <DeliveryBadge key={delivery.id} delivery={delivery} />
-          ))}
-        </Row>
-        {explanation && (
-          <AppText variant="detail" color="textSecondary">
-            {explanation}
-          </AppText>
-        )}
-        {failedIds.length > 0 && (
-          <Button
-            label="Send again"
-            accessibilityLabel={`Send again to ${recipient.name}`}
-            icon={RefreshCw}
-            variant="secondary"
-            size="small"
-            onPress={() => onResend(failedIds)}
-          />
-        )}
-      </Column>
-      {action}
-    </Row>
+          <Row wraps gap="xs">
+            {sortedDeliveries.map(delivery => (
+              <DeliveryBadge key={delivery.id} delivery={delivery} />
+            ))}
+          </Row>
+        </Column>
+        {action}
+      </Row>
+      {explanation && (
+        <AppText variant="detail" color="textSecondary">
+          {explanation}
+        </AppText>
+      )}
+      {failedIds.length > 0 && (
+        <Button
+          label="Send again"
+          accessibilityLabel={`Send again to ${recipient.name}`}
+          icon={RefreshCw}
+          variant="secondary"
+          size="small"
+          onPress={() => onResend(failedIds)}
+        />
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
-  heading: { flex: 1, rowGap: 0 },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.s,
+  },
 });

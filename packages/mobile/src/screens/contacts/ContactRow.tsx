@@ -19,10 +19,20 @@ export function ContactRow({ contact }: { contact: Contact }) {
   return (
     <ListRow
       title={name}
-      subtitle={[phone, email].filter(Boolean).join('\n')}
       leading={<Avatar name={name} />}
       onPress={() => navigation.navigate('ContactEditor', { contactId: id })}
     >
+      {[phone, email].filter(Boolean).map(address => (
+        <AppText
+          key={address}
+          variant="detail"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {address}
+        </AppText>
+      ))}
       {unreachableReason ? (
         <Column gap="xs" align="flex-start" style={styles.status}>
           <Badge label="Can’t be reached" tone="warning" icon={TriangleAlert} />

@@ -15,6 +15,8 @@ interface CountdownDialProps {
   size: number;
 }
 
+const MIN_SIZE_WITH_UNIT = 200;
+
 export function CountdownDial({ endsAtMs, size }: CountdownDialProps) {
   const palette = usePalette();
   const { vibration } = useDevice();
@@ -50,9 +52,11 @@ export function CountdownDial({ endsAtMs, size }: CountdownDialProps) {
       >
         {seconds}
       </AppText>
-      <AppText color="onSolid" weight="medium" allowFontScaling={false}>
-        {seconds === 1 ? 'second' : 'seconds'}
-      </AppText>
+      {size >= MIN_SIZE_WITH_UNIT && (
+        <AppText color="onSolid" weight="medium" allowFontScaling={false}>
+          {seconds === 1 ? 'second' : 'seconds'}
+        </AppText>
+      )}
     </View>
   );
 }

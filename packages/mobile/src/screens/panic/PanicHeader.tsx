@@ -18,8 +18,9 @@ import { getEmergencyTitle, type PanicStatus } from './usePanicStatus';
 
 function getSubtitle(status: PanicStatus, hasLocation: boolean): string {
   const { phase, alert, isDelayed, isUnsent, isOnline } = status;
-  if (alert && isUnsent)
-    return 'Your first SOS was sent. The new one wasn’t yet.';
+  if (alert && isUnsent) {
+    return 'Your first SOS was sent. The new one hasn’t been.';
+  }
   if (phase === 'refused') return 'Call for help, or text your contacts.';
   if (phase === 'raising') {
     if (!isDelayed) return 'Reaching your contacts.';
