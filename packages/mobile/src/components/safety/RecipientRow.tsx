@@ -1,5 +1,6 @@
 // One row of a RecipientList.
 
+import Ban from 'lucide-react-native/icons/ban';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { Avatar } from '../text/Avatar';
+import { Badge } from '../text/Badge';
 import { DeliveryBadge } from './DeliveryBadge';
 import { RecipientStatus } from './RecipientStatus';
 
@@ -59,6 +61,9 @@ export function RecipientRow({
             {sortedDeliveries.map(delivery => (
               <DeliveryBadge key={delivery.id} delivery={delivery} />
             ))}
+            {deliveries.length === 0 && (
+              <Badge label="No message sent" tone="warning" icon={Ban} />
+            )}
           </Row>
         </Column>
         {action}
