@@ -3,6 +3,7 @@ import { expect, pressButton, test } from '../support/fixtures';
 import {
   choosePhoto,
   createDriver,
+  createUniqueName,
   generatePhoto,
   openDriver,
 } from '../support/marketplace';
@@ -47,7 +48,7 @@ test('rating a driver again keeps one review and updates the score', async ({
 test('a 12-megapixel photo is stored and shown in the list', async ({
   openPhone,
 }) => {
-  const account = await createAccount('Paloma Photo');
+  const account = await createAccount(createUniqueName('Paloma'));
   const page = await openPhone(account);
   await fillNewProfile(page);
   await choosePhoto(page, await generatePhoto(page));
@@ -57,7 +58,7 @@ test('a 12-megapixel photo is stored and shown in the list', async ({
   await expect(page.getByText('Your driver profile is saved.')).toBeVisible();
   const { data } = await account.api.get('/me/driver-profile');
   await page.getByRole('tab', { name: 'Map' }).click();
-  await openDriver(page, 'Paloma Photo');
+  await openDriver(page, account.user.displayName);
   await expect(
     page.locator(`img[src$="${data.photoUrl}"]`).last()
   ).toHaveJSProperty('naturalWidth', 800);

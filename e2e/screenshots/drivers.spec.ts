@@ -4,6 +4,7 @@ import { expect, pressButton, setOnline, test } from '../support/fixtures';
 import {
   choosePhoto,
   createDriver,
+  createUniqueName,
   generatePhoto,
   openDriver,
 } from '../support/marketplace';
@@ -49,7 +50,7 @@ test('a driver', async ({ openPhone }) => {
 });
 
 test('a new driver with long texts', async ({ openPhone }) => {
-  const displayName = 'Maximiliana Wolkenstein-Rodenegg de la Fontaine';
+  const displayName = createUniqueName('Maximiliana Wolkenstein-Rodenegg');
   await createDriver({
     displayName,
     area: 'Roquebrune-Cap-Martin and Saint-Jean-Cap-Ferrat',
@@ -78,4 +79,21 @@ test('my driver profile', async ({ openPhone }) => {
   await pressButton(page, 'My profile');
   await expect(page.getByText('Your driver profile is saved.')).toBeHidden();
   await captureScreen(page, 'driver-profile');
+});
+
+test('a profile hidden after three reports', async ({ openPhone }) => {
+  const { account, driver } = await createDriver();
+  for (let index = 0; index < 3; index++) {
+    const reporter = await createAccount();
+    await reporter.api.post('/reports', {
+      targetType: 'driver',
+      targetId: driver.id,
+      reason: 'Fake profile',
+    });
+  }
+  const page = await openPhone(account);
+  await pressButton(page, 'Drivers');
+  await pressButton(page, 'My profile');
+  await expect(page.getByText('Your profile is hidden')).toBeVisible();
+  await captureScreen(page, 'driver-profile-hidden');
 });

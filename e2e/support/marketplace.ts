@@ -7,6 +7,10 @@ import type { Schemas } from '../../packages/mobile/src/services/api/types';
 import { pressButton } from './fixtures';
 import { createAccount, type Account } from './server';
 
+export function createUniqueName(prefix: string): string {
+  return `${prefix} ${randomUUID().slice(0, 6)}`;
+}
+
 export function getFutureDate(dayCount: number): string {
   return format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
 }
@@ -19,7 +23,7 @@ export async function createDriver(
   const { data: driver } = await account.api.put<
     Schemas['DriverDetailResponse']
   >('/me/driver-profile', {
-    displayName: `Nora ${randomUUID().slice(0, 6)}`,
+    displayName: createUniqueName('Nora'),
     vehicleType: 'bus',
     seats: 30,
     area: 'Fontvieille',
@@ -33,7 +37,7 @@ export async function createTour(
   overrides: Partial<Schemas['TourRequest']> = {}
 ): Promise<Schemas['TourResponse']> {
   const response = await operator.api.post('/tours', {
-    title: `Coast tour ${randomUUID().slice(0, 6)}`,
+    title: createUniqueName('Coast tour'),
     description: '',
     seats: 30,
     priceText: '€45 each',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDriver,
   buildReview,
@@ -59,6 +59,25 @@ describe('the list', () => {
       vehicleType: 'van',
       area: 'Monte-Carlo',
     });
+  });
+
+  test('the end of the list loads the next page', async () => {
+    const server = new FakeServer();
+    const secondDriver = buildDriver({
+      id: 'driver-2',
+      displayName: 'Mei Lin',
+    });
+    server.addRoute('GET', '/drivers', ({ query }) => ({
+      items: [query.cursor ? secondDriver : buildDriver()],
+      nextCursor: query.cursor ? null : 'page-2',
+      totalCount: 2,
+    }));
+    await renderApp({ server });
+    await pressButton('Drivers');
+
+    fireEvent(await screen.findByText('Marco Bellini'), 'endReached');
+
+    expect(await screen.findByText('Mei Lin')).toBeOnTheScreen();
   });
 
   test('an upvote shows before the server answers', async () => {
