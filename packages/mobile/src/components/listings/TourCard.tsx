@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatCount } from '../../domain/formatting';
 import {
   describeUnavailability,
@@ -11,11 +11,12 @@ import {
   getBookableDates,
 } from '../../domain/tour';
 import type { Tour } from '../../services/api/tours';
-import { NARROW_PHONE_WIDTH, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useIsNarrowPhone } from '../layout/useIsNarrowPhone';
 import { AppText } from '../text/AppText';
 import { Badge } from '../text/Badge';
 import { RatingLine } from './RatingLine';
@@ -34,7 +35,7 @@ function AvailabilityBadge({ tour }: { tour: Tour }) {
 
 export function TourCard({ tour }: { tour: Tour }) {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  const isNarrow = useIsNarrowPhone();
   const { id: tourId, operator } = tour;
   return (
     <Touchable onPress={() => navigation.navigate('TourDetail', { tourId })}>

@@ -11,8 +11,7 @@ import {
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useEditorSubmit } from '../../hooks/useEditorSubmit';
 import { useUser } from '../../hooks/useSession';
 import { useUpdateUser } from '../../hooks/useUpdateUser';
 
@@ -23,14 +22,11 @@ export function ProfileEditorScreen() {
   const form = useForm<ProfileValues>({
     defaultValues: { displayName, phone: phone ?? '' },
   });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async values => {
-      await updateUser(values);
-      navigation.goBack();
-    }
-  );
-  useDiscardGuard(form.formState.isDirty && !isSubmitting);
+  const { onSubmit, isSubmitting, errorMessage } = useEditorSubmit(form, {
+    saveValues: updateUser,
+    changedResources: [],
+    confirmation: 'Your profile is saved.',
+  });
 
   return (
     <Screen
@@ -39,7 +35,7 @@ export function ProfileEditorScreen() {
       footer={
         <>
           <InlineError message={errorMessage} />
-          <Button label="Save" isLoading={isSubmitting} onPress={submitForm} />
+          <Button label="Save" isLoading={isSubmitting} onPress={onSubmit} />
         </>
       }
     >
