@@ -27,6 +27,21 @@ def list_tour_ids(client, url="/api/tours"):
     return [tour["id"] for tour in client.get(url).json["items"]]
 
 
+def test_repeated_creation_request_publishes_one_tour(operator_client):
+    tour_id = "0b9f6c1e-5a55-4c0e-9d53-3f1f6f0c8a11"
+    create_tour(operator_client, id=tour_id)
+
+    create_tour(operator_client, id=tour_id)
+
+    assert list_tour_ids(operator_client).count(tour_id) == 1
+
+
+def test_creation_request_cannot_edit_another_operators_tour(operator_client):
+    other_tour = TourOfferFactory()
+
+    assert create_tour(operator_client, id=str(other_tour.id)).status_code == 404
+
+
 def test_created_tour_is_listed_for_travellers(operator_client, user_client):
     assert create_tour(operator_client).json["id"] in list_tour_ids(user_client)
 

@@ -1,8 +1,15 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
 import { useServices } from '../../context/ServicesContext';
 import { useOwnDriverProfile } from '../../hooks/useDriver';
 import { useEditorSubmit } from '../../hooks/useEditorSubmit';
-import { saveTour, type Tour, type TourCover } from '../../services/api/tours';
+import {
+  createTour,
+  updateTour,
+  type Tour,
+  type TourCover,
+} from '../../services/api/tours';
 import { TOUR_RESOURCES } from './useTourQueries';
 
 export interface TourValues {
@@ -19,6 +26,8 @@ export interface TourValues {
 export function useTourForm(tour: Tour | undefined) {
   const { http } = useServices();
   const profile = useOwnDriverProfile().data;
+  // One id for every attempt, so that a retry after a timeout publishes one tour.
+  const [newTourId] = useState(() => createUuid());
   const form = useForm<TourValues>({
     defaultValues: {
       cover: tour?.cover ?? 'coast-road',
@@ -31,8 +40,12 @@ export function useTourForm(tour: Tour | undefined) {
     },
   });
   const submission = useEditorSubmit(form, {
-    saveValues: values =>
-      saveTour(http, tour?.id, { ...values, seats: Number(values.seats) }),
+    saveValues: values => {
+      const request = { ...values, seats: Number(values.seats) };
+      return tour
+        ? updateTour(http, tour.id, request)
+        : createTour(http, { ...request, id: newTourId });
+    },
     changedResources: TOUR_RESOURCES,
     confirmation: tour ? 'Your tour is saved.' : 'Your tour is published.',
   });

@@ -27,15 +27,19 @@ export function getTourQuery(http: HttpClient, tourId: string) {
   };
 }
 
-/** Creates the tour if `tourId` is undefined. */
-export async function saveTour(
+export async function createTour(
   http: HttpClient,
-  tourId: string | undefined,
+  tour: Schemas['TourCreationRequest']
+): Promise<void> {
+  await http.post('/tours', tour);
+}
+
+export async function updateTour(
+  http: HttpClient,
+  tourId: string,
   tour: Schemas['TourRequest']
 ): Promise<void> {
-  await (tourId
-    ? http.put(`/tours/${tourId}`, tour)
-    : http.post('/tours', tour));
+  await http.put(`/tours/${tourId}`, tour);
 }
 
 export async function withdrawTour(

@@ -15,6 +15,7 @@ from waykeep.features.tours.schemas import (
     BookingQuery,
     BookingRequest,
     BookingResponse,
+    TourCreationRequest,
     TourPage,
     TourQuery,
     TourRequest,
@@ -43,9 +44,9 @@ def list_own_tours(query_data: PageQuery) -> TourPage:
 @blueprint.post("/tours")
 @blueprint.auth_required(token_auth)
 @limiter.limit("60 per hour", key_func=get_current_user_key)
-@blueprint.input(TourRequest)
+@blueprint.input(TourCreationRequest)
 @blueprint.output(TourResponse, status_code=201)
-def create_tour(json_data: TourRequest) -> TourResponse:
+def create_tour(json_data: TourCreationRequest) -> TourResponse:
     tour_id = service.create_tour(get_current_user(), json_data)
     return catalog.get_tour(get_current_user(), tour_id)
 

@@ -30,6 +30,12 @@ class TourRequest(ApiSchema):
     cover: TourCover | None = None
 
 
+class TourCreationRequest(TourRequest):
+    """A repeated `id` edits the tour that the first request created."""
+
+    id: UUID | None = None
+
+
 class TourQuery(PageQuery):
     driver_id: UUID | None = None
 

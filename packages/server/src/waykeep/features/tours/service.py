@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select, update
 
@@ -20,7 +20,7 @@ from waykeep.features.tours.models import (
     TourOffer,
 )
 from waykeep.features.tours.notifications import notify_operator, notify_traveller
-from waykeep.features.tours.schemas import TourRequest
+from waykeep.features.tours.schemas import TourCreationRequest, TourRequest
 
 
 def lock_tours(*conditions: ColumnElement[bool]) -> Sequence[TourOffer]:
@@ -49,14 +49,18 @@ def lock_open_bookings(condition: ColumnElement[bool], first_date: date) -> Sequ
     ).all()
 
 
-def create_tour(operator: User, offer: TourRequest) -> UUID:
+def create_tour(operator: User, offer: TourCreationRequest) -> UUID:
     if lock_driver(DriverProfile.user_id == operator.id) is None:
         raise ConflictError("no_driver_profile", f"user_id={operator.id} has no driver profile")
+    if offer.id and db.session.get(TourOffer, offer.id):
+        update_tour(operator, offer.id, TourRequest.model_validate(dict(offer)))
+        return offer.id
     validate_upcoming_dates(operator, offer.dates, field="dates")
     tour = TourOffer(
+        id=offer.id or uuid4(),
         operator_id=operator.id,
         cover=offer.cover or TourCover.COAST_ROAD,
-        **offer.model_dump(exclude={"cover"}),
+        **offer.model_dump(exclude={"id", "cover"}),
     )
     db.session.add(tour)
     db.session.commit()
