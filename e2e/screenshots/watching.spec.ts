@@ -117,7 +117,7 @@ test('watching an overdue trip', async ({ openPhone }) => {
   await setServerClockOffset(900);
 
   await pressButton(phone, /hasn’t checked in/);
-  await expect(phone.getByText(/^Driver/)).toBeVisible();
+  await expect(phone.getByText(/^Driver ·/)).toBeVisible();
   await captureScreen(phone, 'watching-overdue');
 
   await api.post(`${tripUrl}/check-in`);
