@@ -10,7 +10,9 @@ export type WatchState =
 
 export interface WatchMessage {
   state: WatchState;
-  /** A sentence that starts with the traveller's name. */
+  /** What follows the traveller's name in a sentence. */
+  headline: string;
+  /** The traveller's full name and `headline`. */
   title: string;
   /** One short line, for a row or a banner. */
   summary: string;
@@ -70,6 +72,7 @@ export function describeWatch(
   };
   return {
     state,
+    headline: HEADLINES[state],
     title: `${watch.travellerName} ${HEADLINES[state]}`,
     summary: summaries[state],
   };

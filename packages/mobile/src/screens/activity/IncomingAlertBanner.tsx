@@ -24,12 +24,12 @@ export function IncomingAlertBanner() {
   const { openWatches, announcement } = useStore(watchAlerts.store);
   const { name, params } = useRoute();
   const visibleWatchId = params && 'watchId' in params && params.watchId;
-  // The Activity tab lists every open watch itself.
+  const isListed = (watch: WatchSummary) => name === 'Activity' && watch.isOpen;
   const alerts = openWatches.filter(
     watch =>
       isAlert(watch) &&
       watch.id !== visibleWatchId &&
-      (name !== 'Activity' || watch.seenAt === null)
+      (watch.seenAt === null || !isListed(watch))
   );
 
   if (name === 'PanicActive') return null;
@@ -38,7 +38,12 @@ export function IncomingAlertBanner() {
       <WatchBanner watch={alerts[0]} otherAlertCount={alerts.length - 1} />
     );
   }
-  if (!announcement || announcement.id === visibleWatchId) return null;
+  if (
+    !announcement ||
+    announcement.id === visibleWatchId ||
+    isListed(announcement)
+  )
+    return null;
   return <WatchBanner watch={announcement} otherAlertCount={0} />;
 }
 

@@ -7,6 +7,7 @@ import { SheetPanel } from '../../../components/map/SheetPanel';
 import { TripDriverRow } from '../../../components/safety/TripDriverRow';
 import { AppText } from '../../../components/text/AppText';
 import { Avatar } from '../../../components/text/Avatar';
+import { getFirstName } from '../../../domain/formatting';
 import { formatTimeWithDay } from '../../../domain/tripSchedule';
 import { isAlert } from '../../../domain/watch';
 import { describeWatch } from '../../../domain/watchMessages';
@@ -32,7 +33,11 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
     lastPoint ? { center: lastPoint, zoom: WATCH_ZOOM } : userCamera
   );
   const trackProps = { watch, trackStore: useTrackStore(watch) };
-  const { title, summary } = describeWatch(watch, todayMs);
+  const { headline, summary } = describeWatch(watch, todayMs);
+  const firstName = getFirstName(travellerName);
+  const alertDetail = trip
+    ? `Due at ${trip.destination.name} at ${formatTimeWithDay(trip.expectedArriveAt, todayMs)}`
+    : summary;
   const Actions = isAlert(watch) ? AlertActions : ShareActions;
 
   return (
@@ -41,26 +46,26 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
       <TravellerPin {...trackProps} />
       <WatchCamera trackStore={trackProps.trackStore} />
       <SheetPanel
-        title={isAlert(watch) ? title : travellerName}
-        subtitle={summary}
+        title={isAlert(watch) ? `${firstName} ${headline}` : travellerName}
+        subtitle={
+          isAlert(watch) ? `${travellerName} · ${alertDetail}` : summary
+        }
         leading={<Avatar name={travellerName} size={48} />}
         trailing={!isAlert(watch) && <WatchStatusBadge {...trackProps} />}
         footer={<Actions {...trackProps} />}
       >
-        {trip && (
-          <AppText variant="compact" weight="regular" color="textSecondary">
-            Due at {trip.destination.name} at{' '}
-            {formatTimeWithDay(trip.expectedArriveAt, todayMs)}. No check-in,
-            and no reply when we asked “Are you safe?”
-          </AppText>
-        )}
+        <ResponderNotice watch={watch} />
         <TrackReadouts {...trackProps} />
         {trip?.driver && (
           <RowGroup>
             <TripDriverRow driver={trip.driver} />
           </RowGroup>
         )}
-        {isAlert(watch) && <ResponderNotice watch={watch} />}
+        {isAlert(watch) && watch.acknowledgedAt === null && (
+          <AppText variant="detail" color="textSecondary" align="center">
+            “I’m on it” tells {firstName} and their other contacts.
+          </AppText>
+        )}
         <OptOutControl watch={watch} />
       </SheetPanel>
     </MapLayout>

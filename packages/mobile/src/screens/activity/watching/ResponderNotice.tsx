@@ -2,21 +2,13 @@
 
 import Hand from 'lucide-react-native/icons/hand';
 import { Notice } from '../../../components/feedback/Notice';
-import { AppText } from '../../../components/text/AppText';
-import { formatList, getFirstName } from '../../../domain/formatting';
+import { formatList } from '../../../domain/formatting';
 import type { Watch } from '../../../services/api/watches';
 
 export function ResponderNotice({ watch }: { watch: Watch }) {
   const otherNames = watch.acknowledgements.map(({ name }) => name);
   const names = watch.acknowledgedAt ? ['You', ...otherNames] : otherNames;
-  if (names.length === 0) {
-    return (
-      <AppText variant="detail" color="textSecondary" align="center">
-        “I’m on it” tells {getFirstName(watch.travellerName)} and their other
-        contacts.
-      </AppText>
-    );
-  }
+  if (names.length === 0) return null;
   const verb = watch.acknowledgedAt || names.length > 1 ? 'are' : 'is';
   return (
     <Notice

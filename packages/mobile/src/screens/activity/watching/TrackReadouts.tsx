@@ -33,7 +33,7 @@ export function TrackReadouts({ watch, trackStore }: TrackProps) {
       <Notice
         icon={LocateOff}
         title="No location yet"
-        message="It appears here as soon as their phone sends one."
+        message="It appears as soon as their phone sends it."
       />
     );
   }
