@@ -277,7 +277,7 @@ describe('an alert', () => {
       trip: { destination, driver, expectedArriveAt: getTimeIn(-15) },
     });
 
-    expect(screen.getByText(/Due at Larvotto Beach/)).toBeOnTheScreen();
+    expect(screen.getByText('Larvotto Beach')).toBeOnTheScreen();
     expect(screen.getByText(/K427/)).toBeOnTheScreen();
   });
 

@@ -9,7 +9,7 @@ export function CallEmergencyButton() {
   const { callPhoneNumber } = useExternalActions();
   return (
     <Button
-      label={`No answer and worried? Call ${emergencyNumber}`}
+      label={`No answer? Call ${emergencyNumber}`}
       variant="destructive"
       size="small"
       onPress={() => callPhoneNumber(emergencyNumber)}

@@ -1,12 +1,15 @@
 // An open watch: the traveller on the map, above what the contact can do.
 
+import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
+import { ListRow } from '../../../components/controls/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { MapLayout } from '../../../components/map/MapLayout';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { TripDriverRow } from '../../../components/safety/TripDriverRow';
 import { AppText } from '../../../components/text/AppText';
 import { Avatar } from '../../../components/text/Avatar';
+import { IconCircle } from '../../../components/text/IconCircle';
 import { getFirstName } from '../../../domain/formatting';
 import { formatTimeWithDay } from '../../../domain/tripSchedule';
 import { isAlert } from '../../../domain/watch';
@@ -36,7 +39,7 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
   const { headline, summary } = describeWatch(watch, todayMs);
   const firstName = getFirstName(travellerName);
   const alertDetail = trip
-    ? `Due at ${trip.destination.name} at ${formatTimeWithDay(trip.expectedArriveAt, todayMs)}`
+    ? `Due at ${formatTimeWithDay(trip.expectedArriveAt, todayMs)}`
     : summary;
   const Actions = isAlert(watch) ? AlertActions : ShareActions;
 
@@ -56,9 +59,14 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
       >
         <ResponderNotice watch={watch} />
         <TrackReadouts {...trackProps} />
-        {trip?.driver && (
+        {trip && (
           <RowGroup>
-            <TripDriverRow driver={trip.driver} />
+            {trip.driver && <TripDriverRow driver={trip.driver} />}
+            <ListRow
+              leading={<IconCircle icon={Flag} size={32} />}
+              title={trip.destination.name}
+              subtitle="Destination"
+            />
           </RowGroup>
         )}
         {isAlert(watch) && watch.acknowledgedAt === null && (

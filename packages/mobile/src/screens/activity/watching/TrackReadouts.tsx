@@ -20,7 +20,6 @@ import { useLastPoint, type TrackProps } from './useTrackStore';
 
 interface FiguresProps {
   point: TrackPoint;
-  isStale: boolean;
   clockOffsetMs: number;
 }
 
@@ -41,11 +40,7 @@ export function TrackReadouts({ watch, trackStore }: TrackProps) {
     <>
       {isStale && <StaleNotice point={lastPoint} />}
       <RowGroup>
-        <Figures
-          point={lastPoint}
-          isStale={isStale}
-          clockOffsetMs={watch.clockOffsetMs}
-        />
+        <Figures point={lastPoint} clockOffsetMs={watch.clockOffsetMs} />
         <LocationRow watch={watch} point={lastPoint} isStale={isStale} />
       </RowGroup>
     </>
@@ -68,7 +63,7 @@ function StaleNotice({ point }: { point: TrackPoint }) {
   );
 }
 
-function Figures({ point, isStale, clockOffsetMs }: FiguresProps) {
+function Figures({ point, clockOffsetMs }: FiguresProps) {
   const { speed, batteryPercent, at } = point;
   const [units] = useSetting('units');
   const serverTimeMs = useCurrentTime(1000) + clockOffsetMs;
@@ -77,7 +72,7 @@ function Figures({ point, isStale, clockOffsetMs }: FiguresProps) {
       figures={[
         {
           icon: Gauge,
-          label: isStale ? 'Last speed' : 'Speed',
+          label: 'Speed',
           value: speed === null ? UNKNOWN_VALUE : formatSpeed(speed, units),
         },
         {
