@@ -28,6 +28,8 @@ export function addContactRoutes(router: FakeRouter) {
 
   router.addRoute('GET', '/contacts', () => toPage(records.items));
   router.addRoute<Partial<Contact>>('POST', '/contacts', ({ body }) => {
+    const existingContact = records.items.find(({ id }) => id === body.id);
+    if (existingContact) return existingContact;
     const contact = buildContact(body);
     records.items.push(contact);
     return contact;

@@ -49,6 +49,25 @@ test('a saved contact appears in the list', async () => {
   expect(await screen.findByText('Daniel Okafor')).toBeOnTheScreen();
 });
 
+test('an edit made after a lost response is saved', async () => {
+  const { server } = await startNewContact();
+  const restoreRoute = server.failRoute(
+    'POST',
+    '/contacts',
+    new FakeHttpError(504, 'server_error')
+  );
+  await fillField('E-mail', 'daniel@example.com');
+  await pressButton('Save');
+  const [firstRequest] = server.getRequests('POST', '/contacts');
+  server.contacts.items.push(buildContact(firstRequest.body));
+  restoreRoute();
+
+  await fillField('Name', 'Dan Okafor');
+  await pressButton('Save');
+
+  expect(server.contacts.items).toMatchObject([{ name: 'Dan Okafor' }]);
+});
+
 test('a contact needs a phone or an e-mail', async () => {
   await startNewContact();
 

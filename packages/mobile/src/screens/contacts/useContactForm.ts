@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { useServices } from '../../context/ServicesContext';
 import type { Contact } from '../../domain/contacts';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 
@@ -26,20 +26,23 @@ function getInitialValues(contact: Contact | undefined) {
 
 /** Edits `contact`, or a new one without it. Saving or deleting closes the screen. */
 export function useContactForm(contact: Contact | undefined) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { contacts, feedback } = useServices();
   // A retry after a lost response repeats the id, and so adds no duplicate.
   const [newId] = useState(() => createUuid());
   const form = useForm({ defaultValues: getInitialValues(contact) });
+  const isRetry = form.formState.submitCount > 0;
 
   const submission = useFormSubmit(form, async values => {
-    if (contact) await contacts.changeContact(contact.id, values);
-    else await contacts.addContact({ ...values, id: newId });
-    navigation.goBack();
+    if (!contact) await contacts.addContact({ ...values, id: newId });
+    // A repeated id returns the first attempt's contact, without later edits.
+    if (contact || isRetry)
+      await contacts.changeContact(contact?.id ?? newId, values);
+    closeScreen();
   });
   const deletion = useAction(async (id: string) => {
     await contacts.removeContact(id);
-    navigation.goBack();
+    closeScreen();
   });
   useDiscardGuard(
     form.formState.isDirty && !submission.isSubmitting && !deletion.isPending

@@ -1,8 +1,11 @@
 // Five seconds in which to cancel an SOS.
 
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button';
 import { Column } from '../../components/layout/Column';
 import { useBackButton } from '../../components/layout/useBackButton';
@@ -26,7 +29,7 @@ const MAX_DIAL_SIZE = 300;
 export function PanicCountdownView({ endsAtMs }: { endsAtMs: number }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
   const { panic } = useServices();
   const isOnline = useIsOnline();
   const hasLocation = usePermission('location').isGranted;
