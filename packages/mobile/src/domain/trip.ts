@@ -2,8 +2,7 @@
 
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
-import { getDistanceMeters } from './geometry';
-import type { LocationFix } from './locationFix';
+import { getDistanceMeters, type Coordinates } from './geometry';
 
 export const DEFAULT_GRACE_MINUTES = 10;
 /** From "Are you safe?" until the server alerts the contacts. */
@@ -102,8 +101,11 @@ export function needsAnswer({ phase, pendingAnswer }: ActiveTrip): boolean {
   return phase !== 'onTime' && pendingAnswer === null;
 }
 
-export function isAtDestination(trip: TripPlan, fix: LocationFix): boolean {
-  return getDistanceMeters(fix, trip.destination) <= ARRIVAL_RADIUS_METERS;
+export function isAtDestination(
+  trip: TripPlan,
+  position: Coordinates
+): boolean {
+  return getDistanceMeters(position, trip.destination) <= ARRIVAL_RADIUS_METERS;
 }
 
 /** After its expected arrival, a planned trip would be overdue as it starts. */

@@ -41,10 +41,7 @@ function describeAlert(
     : `Your contacts were due to be alerted at ${time}.`;
 }
 
-export function describeOverdueTrip(
-  trip: ActiveTrip,
-  nowMs: number
-): TripMessage {
+function describeOverdueTrip(trip: ActiveTrip, nowMs: number): TripMessage {
   const arrivalTime = formatClockTime(trip.expectedArriveAt);
   const alertText = describeAlert(trip, 'unless you answer', nowMs);
   return {

@@ -2,11 +2,7 @@
 // check in on arrival, and the news that a write did not reach the server.
 
 import { isEnding, needsAnswer, type ActiveTrip } from '../domain/trip';
-import {
-  describeOverdueTrip,
-  describeTrip,
-  type TripMessage,
-} from '../domain/tripMessages';
+import { describeTrip } from '../domain/tripMessages';
 import { parseTripWrite, type ExtensionMinutes } from '../services/api/trips';
 import type {
   LocalNotification,
@@ -24,15 +20,27 @@ const PROMPT_ID = 'trip-prompt';
 const STATUS_ID = 'trip-status';
 const NOTIFICATION_EXTENSION_MINUTES = 15;
 
-function buildPrompt({ title, body }: TripMessage): LocalNotification {
-  return { id: PROMPT_ID, channel: 'safety', category: 'checkIn', title, body };
+/** With an answer that is still queued, it says that the answer is not delivered. */
+function buildPrompt(trip: ActiveTrip, nowMs: number): LocalNotification {
+  const { title, body } = describeTrip({ ...trip, isSending: false }, nowMs);
+  const category = isEnding(trip) ? undefined : 'checkIn';
+  return { id: PROMPT_ID, channel: 'safety', category, title, body };
 }
 
 /** Changes whenever the prompt has to be scheduled, shown or removed. */
-function getPromptKey(trip: ActiveTrip | null): string | null {
-  if (!trip || isEnding(trip)) return null;
-  if (trip.phase !== 'onTime' && !needsAnswer(trip)) return null;
-  return [trip.phase, trip.deadlineAt, trip.isConfirmed].join();
+function getPromptKey(trip: ActiveTrip | null): string | undefined {
+  if (!trip) return undefined;
+  return [
+    trip.phase,
+    trip.deadlineAt,
+    trip.isConfirmed,
+    trip.pendingAnswer,
+  ].join();
+}
+
+/** A queued answer does not stop the server's deadline, once that is armed. */
+function awaitsDeadline(trip: ActiveTrip | null): boolean {
+  return trip?.phase === 'onTime' && (trip.isConfirmed || !trip.pendingAnswer);
 }
 
 function getMessageKind(trip: ActiveTrip | null) {
@@ -57,26 +65,31 @@ export function startTripPrompts(
 
   function schedulePrompt(trip: ActiveTrip): void {
     const deadlineMs = Date.parse(trip.deadlineAt);
-    const prompt = buildPrompt(describeOverdueTrip(trip, deadlineMs));
+    const prompt = buildPrompt({ ...trip, phase: 'overdue' }, deadlineMs);
     notifications.scheduleNotification(prompt, deadlineMs).catch(console.error);
   }
 
   // The scheduled notification can be late, since Android may defer its alarm.
   function promptNow(trip: ActiveTrip): void {
-    const message = describeTrip(trip, Date.now());
-    notifications.showNotification(buildPrompt(message)).catch(console.error);
+    const prompt = buildPrompt(trip, Date.now());
+    notifications.showNotification(prompt).catch(console.error);
     device.vibration.vibrate('alarm');
     if (core.settingsStore.getState().isVoiceOn) {
-      core.voiceQueue.announce('warning', message.title);
+      core.voiceQueue.announce('warning', prompt.title);
     }
     showTripControls();
   }
 
-  function updatePrompt(trip: ActiveTrip | null): void {
+  function updatePrompt(
+    trip: ActiveTrip | null,
+    previousTrip: ActiveTrip | null
+  ): void {
     notifications.cancelNotification(PROMPT_ID).catch(console.error);
-    if (!trip || getPromptKey(trip) === null) return;
-    if (trip.phase === 'onTime') schedulePrompt(trip);
-    else promptNow(trip);
+    if (!trip) return;
+    const hasJustLapsed =
+      trip.phase !== 'onTime' && awaitsDeadline(previousTrip);
+    if (needsAnswer(trip) || hasJustLapsed) promptNow(trip);
+    else if (awaitsDeadline(trip)) schedulePrompt(trip);
   }
 
   function showStatus(
@@ -133,14 +146,13 @@ export function startTripPrompts(
 
   // An overdue trip was prompted before this launch, which its answer may have caused.
   const { activeTrip: restoredTrip } = store.getState();
-  if (restoredTrip && getPromptKey(restoredTrip) !== null) {
-    if (restoredTrip.phase === 'onTime') schedulePrompt(restoredTrip);
-    else showTripControls();
-  }
+  if (restoredTrip && needsAnswer(restoredTrip)) showTripControls();
+  if (restoredTrip && awaitsDeadline(restoredTrip))
+    schedulePrompt(restoredTrip);
 
   store.subscribe(({ activeTrip }, { activeTrip: previousTrip }) => {
     if (getPromptKey(activeTrip) !== getPromptKey(previousTrip)) {
-      updatePrompt(activeTrip);
+      updatePrompt(activeTrip, previousTrip);
     }
     if (getMessageKind(activeTrip) !== getMessageKind(previousTrip)) {
       updateStatus(activeTrip);

@@ -253,6 +253,16 @@ describe('a check-in', () => {
     expect(services.feedback.store.getState().toasts).toEqual([]);
   });
 
+  test('that is still queued at the deadline brings a warning', async () => {
+    const { services, device } = await launchOnTrip();
+    await setOnline(device, false);
+    await services.trips.checkIn();
+
+    await advanceMinutes(20);
+
+    expect(getTitles(device)).toEqual(['Check-in not delivered']);
+  });
+
   test('is delivered after a restart', async () => {
     const { services, device, server } = await launchOnTrip();
     await setOnline(device, false);

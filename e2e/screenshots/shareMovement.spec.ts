@@ -1,0 +1,43 @@
+import { captureScreen } from '../support/capture';
+import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { createAccount } from '../support/server';
+import { addTripContact } from '../support/trips';
+
+const WALK_PATH = [
+  [7.41962, 43.73245],
+  [7.42005, 43.73325],
+  [7.42085, 43.73375],
+];
+
+test('sharing movement', async ({ openPhone }) => {
+  const account = await createAccount();
+  await addTripContact(account, { phone: '+33639980102' });
+  await addTripContact(account, { name: 'Daniel Okafor', viaEmail: false });
+  const page = await openPhone(account);
+  await pressButton(page, /^Share movement/);
+  await expect(page.getByText('Daniel Okafor')).toBeVisible();
+  await captureScreen(page, 'share-setup');
+
+  await pressButton(page, 'Start sharing');
+  await expect(page.getByText('E-mail sent')).toBeVisible();
+  await page.evaluate(
+    path => window.simulator.movement.followPath(path, 60, 4),
+    WALK_PATH
+  );
+  await page.waitForFunction(() => !window.simulator.movement.isMoving.get());
+  await captureScreen(page, 'share-active');
+
+  await setOnline(page, false);
+  await captureScreen(page, 'share-offline');
+
+  await setOnline(page, true);
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'share-indicator');
+});
+
+test('sharing without contacts', async ({ openPhone }) => {
+  const page = await openPhone(await createAccount());
+  await pressButton(page, /^Share movement/);
+  await expect(page.getByText('Add a contact')).toBeVisible();
+  await captureScreen(page, 'share-no-contacts');
+});
