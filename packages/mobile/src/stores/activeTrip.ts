@@ -41,6 +41,7 @@ export async function loadActiveTrip(core: CoreServices) {
   }));
   let sendingCount = 0;
   let arrivedTripId: string | null = null;
+  let endedTripId: string | undefined;
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
   const getActions = (tripId: string) =>
@@ -79,6 +80,8 @@ export async function loadActiveTrip(core: CoreServices) {
   }
 
   function handleOpenTrip(openTrip: Trip | null): void {
+    // A response that was on its way during the check-in must not revive the trip.
+    if (openTrip && openTrip.id === endedTripId) return;
     const record = recordStore.getState().value;
     const awaitsWrites =
       record && record.id !== openTrip?.id && getActions(record.id).length > 0;
@@ -88,6 +91,7 @@ export async function loadActiveTrip(core: CoreServices) {
   function handleWriteResponse(trip: Trip): void {
     if (trip.isOpen) setRecord(trip);
     else if (trip.endedAt && trip.id === recordStore.getState().value?.id) {
+      endedTripId = trip.id;
       setRecord(null);
     }
     refetchTrips();
