@@ -74,7 +74,7 @@ test('planning without contacts, permissions or a connection', async ({
     )
   );
   await pressButton(page, /^Plan trip/);
-  await captureWithText(page, 'Nobody to alert', 'plan-trip-empty');
+  await captureWithText(page, 'Choose who to alert', 'plan-trip-empty');
 
   await setOnline(page, false);
   await page.evaluate(

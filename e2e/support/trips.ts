@@ -52,8 +52,8 @@ export async function fetchLatestTrip({
 
 export const LARVOTTO_BEACH = {
   name: 'Larvotto Beach',
-  lat: 43.7457,
-  lng: 7.4343,
+  lat: 43.7462,
+  lng: 7.4332,
 };
 
 /** Plans a trip that leaves now, without grace, and returns its id. */

@@ -36,6 +36,7 @@ export function TripContactsRow({
   const palette = usePalette();
   const unreachableContacts = contacts.filter(({ isReady }) => !isReady);
   const hasContacts = contacts.length > 0;
+  const emptyTitle = onPress ? 'Choose who to alert' : 'Nobody to alert';
   const trailing = (
     <Row gap="xs">
       <View style={styles.avatars}>
@@ -50,7 +51,7 @@ export function TripContactsRow({
   );
   return (
     <ListRow
-      title={hasContacts ? `Alert ${formatNames(contacts)}` : 'Nobody to alert'}
+      title={hasContacts ? `Alert ${formatNames(contacts)}` : emptyTitle}
       titleColor={hasContacts ? 'text' : 'warning'}
       subtitle={condition}
       trailing={trailing}

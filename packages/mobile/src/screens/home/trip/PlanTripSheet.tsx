@@ -2,6 +2,7 @@
 
 import { useState } from 'react';
 import { SheetPanel } from '../../../components/map/SheetPanel';
+import { AppText } from '../../../components/text/AppText';
 import type { SheetProps } from '../../../stores/homeSheet';
 import { RouteLayers } from '../route/RouteLayers';
 import { RouteOptions } from '../route/RouteOptions';
@@ -26,6 +27,7 @@ export function PlanTripSheet(props: SheetProps<'planTrip'>) {
     onSaved: props.onClose,
   });
   const { preview, destination } = form;
+  const routeOptions = <RouteOptions preview={preview} />;
 
   return (
     <>
@@ -50,12 +52,20 @@ export function PlanTripSheet(props: SheetProps<'planTrip'>) {
             />
           }
         >
-          <RouteOptions preview={preview} />
+          {!preview.error && routeOptions}
           <TripPlanCard
             form={form}
             search={search}
             onEditAlerts={showAlertsPanel}
           />
+          {preview.error ? (
+            <>
+              <AppText variant="detail" color="textSecondary">
+                Check-in alerts need no route, only your arrival time.
+              </AppText>
+              {routeOptions}
+            </>
+          ) : null}
           <TripPermissionNotice />
         </SheetPanel>
       )}

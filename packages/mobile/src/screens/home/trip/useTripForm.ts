@@ -31,7 +31,8 @@ export function useTripForm(initialValues: SheetProps<'planTrip'>) {
   const contactSelection = useContactSelection('onTrip');
 
   const userLocation = useApproximateLocation();
-  const locationName = useLocationDescription(userLocation).data?.name;
+  const description = useLocationDescription(userLocation).data;
+  const locationName = description?.street ?? description?.name;
   const origin =
     chosenOrigin ??
     (userLocation && {
