@@ -1,5 +1,6 @@
 // The driver whom a trip names, with the vehicle and the plate that alerts include.
 
+import { formatVehicleName } from '../../domain/driver';
 import type { Schemas } from '../../services/api/types';
 import { ListRow } from '../controls/ListRow';
 import { Avatar } from '../text/Avatar';
@@ -9,14 +10,10 @@ interface TripDriverRowProps {
   onPress?: () => void;
 }
 
-export function describeDriverVehicle({
-  colour,
-  make,
-  vehicleType,
-  plate,
-}: Schemas['TripDriverResponse']): string {
-  const vehicle = [colour, make ?? vehicleType].filter(Boolean).join(' ');
-  return plate ? `${vehicle} · ${plate}` : vehicle;
+export function describeDriverVehicle(
+  driver: Schemas['TripDriverResponse']
+): string {
+  return [formatVehicleName(driver), driver.plate].filter(Boolean).join(' · ');
 }
 
 export function TripDriverRow({ driver, onPress }: TripDriverRowProps) {

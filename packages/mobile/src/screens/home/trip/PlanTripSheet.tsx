@@ -31,7 +31,9 @@ export function PlanTripSheet(props: SheetProps<'planTrip'>) {
 
   return (
     <>
-      <RouteLayers preview={preview} destination={destination ?? null} />
+      {panel === 'plan' && (
+        <RouteLayers preview={preview} destination={destination ?? null} />
+      )}
       {!destination && <UserCamera />}
       {panel === 'plan' && (
         <SheetPanel

@@ -20,7 +20,7 @@ interface TripAlertsPanelProps {
   onClose: () => void;
 }
 
-const GRACE_OPTIONS = [0, 5, 10, 30, 60].map(minutes => ({
+const GRACE_OPTIONS = [0, 10, 30, 60].map(minutes => ({
   value: minutes,
   label: minutes === 0 ? 'None' : formatTravelTime(minutes * 60),
 }));
