@@ -58,7 +58,9 @@ test('an overdue trip asks “Are you safe?”, then sends the contact the last 
     .toBeCloseTo(43.73245);
 
   await setServerClockOffset(2 * 60);
-  await expect(page.getByText('Are you safe?')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Are you safe/ })
+  ).toBeVisible();
   expect(
     await page.evaluate(() =>
       window.simulator.device.notifications.shownNotifications.get()
