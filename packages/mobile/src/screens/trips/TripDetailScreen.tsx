@@ -15,6 +15,7 @@ import { TripContactsRow } from '../../components/safety/TripContactsRow';
 import { TripDriverRow } from '../../components/safety/TripDriverRow';
 import { AppText } from '../../components/text/AppText';
 import { Badge } from '../../components/text/Badge';
+import { isAllClear } from '../../domain/deliveries';
 import { describeTripStatus } from '../../domain/tripStatus';
 import { useContactsByIds } from '../../hooks/useContactsByIds';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -72,7 +73,9 @@ function TripDetailContent({ trip, nowMs }: TripDetailContentProps) {
       </Column>
       <TripTimeline trip={trip} nowMs={nowMs} />
       {recipients.length > 0 && (
-        <Section title="Contacts">
+        <Section
+          title={deliveries.some(isAllClear) ? 'Your all-clear' : 'Your alert'}
+        >
           <RecipientList
             recipients={recipients}
             deliveries={deliveries}

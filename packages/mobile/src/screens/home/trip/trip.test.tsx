@@ -295,3 +295,33 @@ describe('the active trip', () => {
     ]);
   });
 });
+
+describe('a planned trip’s details', () => {
+  async function openPlannedTrip() {
+    const server = createServer();
+    server.trips.saveTrip(buildTrip({ departAt: '2027-03-15T12:05:00Z' }));
+    const launch = await renderApp({ server });
+    await openTab('Activity');
+    await pressButton(/Larvotto Beach/);
+    return launch;
+  }
+
+  test('Start now starts it with navigation', async () => {
+    const { server, services } = await openPlannedTrip();
+
+    await pressButton('Start now');
+
+    expect(server.trips.records[0].status).toBe('active');
+    expect(services.guidance.store.getState().session).not.toBeNull();
+  });
+
+  test('a cancellation without a connection is shown as not sent', async () => {
+    const { device } = await openPlannedTrip();
+    act(() => device.connectivity.isOnline.set(false));
+
+    await pressButton('Cancel trip');
+    await pressButton('Yes, cancel it');
+
+    expect(screen.getByText(/hasn’t reached Waykeep yet/)).toBeOnTheScreen();
+  });
+});
