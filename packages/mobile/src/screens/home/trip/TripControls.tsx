@@ -34,7 +34,10 @@ function TripStatusButton({ trip }: { trip: ActiveTrip }) {
 
   if (message.kind !== 'onTime') {
     return (
-      <Touchable onPress={handlePress}>
+      <Touchable
+        aria-label={`${message.title} ${message.body}`}
+        onPress={handlePress}
+      >
         <TripStatusCard {...message} />
       </Touchable>
     );
