@@ -17,7 +17,7 @@ import { createAccount, signInAccount } from '../support/server';
 test('a reported hazard and its note appear on another account', async ({
   openPhone,
 }) => {
-  const position = { lat: 43.7311, lng: 7.4254 };
+  const position = { lat: 43.7318, lng: 7.4272 };
   const note = `Fallen branch ${randomUUID().slice(0, 4)}`;
   const reporterPage = await openPhone(await createAccount());
   await moveTo(reporterPage, position);
