@@ -10,6 +10,7 @@ import { loadPotholes } from './potholes';
 import type { Tracking } from './tracking';
 import type { Trips } from './trips';
 
+export type { DriveWarning } from './hazardAlerts';
 export type Drive = Awaited<ReturnType<typeof loadDrive>>;
 
 export async function loadDrive(

@@ -8,6 +8,7 @@ import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
+import { formatVehicleName } from '../../domain/driver';
 import { formatCoordinates, formatCount } from '../../domain/formatting';
 import { HAZARD_NAMES } from '../../domain/hazardText';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
@@ -34,12 +35,6 @@ function getQuotation({
       text: tour.description,
     }
   );
-}
-
-function describeVehicle(driver: NonNullable<ModerationCase['driver']>) {
-  const { colour, make, vehicleType, plate, area } = driver;
-  const vehicle = [colour, make, vehicleType].filter(Boolean).join(' ');
-  return [area, vehicle, plate].filter(Boolean).join(' · ');
 }
 
 export function ReportedItem({
@@ -79,7 +74,9 @@ export function ReportedItem({
         <ListRow
           isFlush
           title={driver.displayName}
-          subtitle={describeVehicle(driver)}
+          subtitle={[driver.area, formatVehicleName(driver), driver.plate]
+            .filter(Boolean)
+            .join(' · ')}
           leading={
             <Avatar
               name={driver.displayName}
