@@ -1,18 +1,17 @@
 // How often a hazard was confirmed, and its age.
 
-import { useWindowDimensions } from 'react-native';
 import { FigureRow } from '../../../components/layout/FigureRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { formatAge } from '../../../domain/formatting';
 import type { CachedHazard } from '../../../domain/hazardCache';
 import { formatTimeAgo } from '../../../domain/hazardText';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { NARROW_PHONE_WIDTH } from '../../../theme/metrics';
 
 export function HazardFigures({ hazard }: { hazard: CachedHazard }) {
   const { confirmations, createdAt, lastConfirmedAt } = hazard;
   const nowMs = useCurrentTime(10_000);
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  const isNarrow = useIsNarrowPhone();
   const figures = [
     {
       value: String(confirmations),
