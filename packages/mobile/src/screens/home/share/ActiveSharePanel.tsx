@@ -9,6 +9,7 @@ import Link from 'lucide-react-native/icons/link';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radio from 'lucide-react-native/icons/radio';
 import Timer from 'lucide-react-native/icons/timer';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Notice } from '../../../components/feedback/Notice';
@@ -87,22 +88,24 @@ export function ActiveSharePanel({ share, onClose }: ActiveSharePanelProps) {
   }
 
   const footer = (
-    <Row>
-      <Button
-        label="Amenities"
-        icon={Fuel}
-        variant="secondary"
-        isFlexible
-        onPress={() => homeSheet.openSheet({ kind: 'amenities' })}
-      />
-      <Button
-        label="Stop"
-        accessibilityLabel="Stop sharing"
-        icon={CircleStop}
-        variant="destructive"
-        isFlexible
-        onPress={handleStop}
-      />
+    <Row wraps>
+      <View style={styles.footerButton}>
+        <Button
+          label="Amenities"
+          icon={Fuel}
+          variant="secondary"
+          onPress={() => homeSheet.openSheet({ kind: 'amenities' })}
+        />
+      </View>
+      <View style={styles.footerButton}>
+        <Button
+          label="Stop"
+          accessibilityLabel="Stop sharing"
+          icon={CircleStop}
+          variant="destructive"
+          onPress={handleStop}
+        />
+      </View>
     </Row>
   );
 
@@ -156,3 +159,5 @@ export function ActiveSharePanel({ share, onClose }: ActiveSharePanelProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1 } });
