@@ -2,7 +2,8 @@
 
 import shutil
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Hashable, Sequence
+from contextlib import suppress
 from pathlib import Path
 from typing import Any
 from uuid import UUID
@@ -31,6 +32,19 @@ WALKING_SPEED_KMH = 5
 NO_EDGE_NEAR_LOCATION_ERROR_CODE = 171
 # Distance limit exceeded, unconnected regions, unreachable location, no path.
 NO_ROUTE_ERROR_CODES = {154, 170, 441, 442}
+UNMATCHED_SHAPE_ERROR_CODE = 233
+
+
+# A GeoJSON feature.
+CostFactor = dict[str, Any]
+
+
+class UnmatchedShapeError(Exception):
+    """The shape of a cost factor matches no road of the graph."""
+
+
+def build_shape_key(graph_id: UUID, request: dict[str, Any], factor: CostFactor) -> Hashable:
+    return graph_id, request["costing"], tuple(factor["geometry"]["coordinates"])
 
 
 def format_location(point: Coordinates, **options: float) -> dict[str, float]:
@@ -65,6 +79,7 @@ class ValhallaRoutingService:
     def __init__(self, settings: Settings) -> None:
         self.graphs_directory = settings.data_directory / "graphs"
         self.actor_pool = ActorPool()
+        self.unmatched_shape_keys: set[Hashable] = set()
 
     def get_graph_directory(self, graph_id: UUID) -> Path:
         return self.graphs_directory / str(graph_id)
@@ -82,9 +97,43 @@ class ValhallaRoutingService:
 
     def compute_route(self, graph_id: UUID, parameters: RouteParameters) -> Route:
         request = build_route_request(parameters)
-        if parameters.penalties:
-            request["linear_cost_factors"] = self.compute_cost_factors(graph_id, parameters)
-        return parse_route(self.run_action(graph_id, "route", request), parameters.mode)
+        factors = self.compute_cost_factors(graph_id, parameters) if parameters.penalties else []
+        try:
+            response = self.run_route(graph_id, request, factors)
+        except UnmatchedShapeError:
+            self.record_unmatched_shapes(graph_id, request, factors)
+            response = self.run_route(graph_id, request, factors)
+        return parse_route(response, parameters.mode)
+
+    def run_route(self, graph_id: UUID, request: dict[str, Any], factors: list[CostFactor]) -> Any:
+        matched_factors = [
+            factor
+            for factor in factors
+            if build_shape_key(graph_id, request, factor) not in self.unmatched_shape_keys
+        ]
+        if matched_factors:
+            request = request | {"linear_cost_factors": matched_factors}
+        return self.run_action(graph_id, "route", request)
+
+    def record_unmatched_shapes(
+        self, graph_id: UUID, request: dict[str, Any], factors: list[CostFactor]
+    ) -> None:
+        """Find the shapes for which Valhalla refused `factors`, by bisection with empty routes.
+
+        It fails to match some short, tightly curved roads to their own shapes, and does not say
+        which.
+        """
+        if len(factors) == 1:
+            self.unmatched_shape_keys.add(build_shape_key(graph_id, request, factors[0]))
+            return
+        probe = request | {"locations": [request["locations"][-1]] * 2}
+        middle_index = len(factors) // 2
+        for half in (factors[:middle_index], factors[middle_index:]):
+            try:
+                with suppress(NoRouteError):
+                    self.run_route(graph_id, probe, half)
+            except UnmatchedShapeError:
+                self.record_unmatched_shapes(graph_id, request, half)
 
     def estimate_travel(
         self,
@@ -99,9 +148,7 @@ class ValhallaRoutingService:
         except NoRouteError:
             return [None] * len(destinations)
 
-    def compute_cost_factors(
-        self, graph_id: UUID, parameters: RouteParameters
-    ) -> list[dict[str, Any]]:
+    def compute_cost_factors(self, graph_id: UUID, parameters: RouteParameters) -> list[CostFactor]:
         """Express the penalties as cost factors on road shapes, in both directions."""
         request = {
             "locations": [
@@ -141,6 +188,8 @@ class ValhallaRoutingService:
                 raise NoRouteError(
                     f"no route connects the points with costing={request['costing']}"
                 ) from error
+            if error.code == UNMATCHED_SHAPE_ERROR_CODE:
+                raise UnmatchedShapeError(str(error)) from error
             raise
 
 
