@@ -62,6 +62,7 @@ def create_profile_table() -> None:
         ),
         sa.Index(None, "score", "id", postgresql_where=sa.text("NOT hidden")),
         sa.Index(None, "area_key", "score", "id", postgresql_where=sa.text("NOT hidden")),
+        sa.Index(None, "area_key", "area", "vehicle_type", postgresql_where=sa.text("NOT hidden")),
         sa.Index(
             None,
             "search_text",

@@ -10,6 +10,7 @@ from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from waykeep.core.config import Settings
+from waykeep.core.connection_pool import ping_idle_connections
 from waykeep.core.database import db
 from waykeep.core.errors import register_error_handlers
 from waykeep.core.json_provider import StrictJsonProvider
@@ -62,7 +63,6 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
             drivername="postgresql+psycopg"
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_pre_ping": True,
             "pool_size": 10,
             "max_overflow": 5,
             # The app gives up after 10 s, and retries.
@@ -73,4 +73,6 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
         },
     )
     db.init_app(app)
+    with app.app_context():
+        ping_idle_connections(db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

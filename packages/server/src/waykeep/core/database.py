@@ -1,7 +1,8 @@
 """The SQLAlchemy extension, the declarative base and shared column types."""
 
 import enum
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
@@ -40,6 +41,23 @@ class Model(DeclarativeBase):
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
+
+
+@contextmanager
+def read_without_transaction() -> Iterator[None]:
+    """Decorate a frequent route that neither writes nor locks, above `auth_required`.
+
+    It saves BEGIN and ROLLBACK, and keeps psycopg's prepared statements, which a rollback discards.
+    Results are the same, because under READ COMMITTED each statement has its own snapshot.
+    """
+    session = db.session()
+    previous_options = session.execution_options
+    session.execution_options = previous_options.union({"isolation_level": "AUTOCOMMIT"})
+    try:
+        yield
+    finally:
+        session.close()
+        session.execution_options = previous_options
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

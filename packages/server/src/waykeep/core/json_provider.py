@@ -1,9 +1,10 @@
-"""Parsing of request bodies."""
+"""Parsing of request bodies, and serialization of responses."""
 
 from typing import Any
 
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 
 
 class StrictJsonProvider(DefaultJSONProvider):
@@ -15,3 +16,8 @@ class StrictJsonProvider(DefaultJSONProvider):
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         return super().loads(s, **kwargs) if kwargs else from_json(s)
+
+    def response(self, *args: Any, **kwargs: Any) -> Response:
+        """Pydantic writes a route's coordinates several times as fast as the standard library."""
+        body = to_json(self._prepare_response_obj(args, kwargs))
+        return Response(body, mimetype=self.mimetype)

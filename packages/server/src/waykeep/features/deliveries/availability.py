@@ -1,6 +1,9 @@
 """The reasons not to send a delivery."""
 
-from sqlalchemy import select
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, select
 
 from waykeep.core.database import db
 from waykeep.features.contacts.channels import (
@@ -34,18 +37,31 @@ def is_obsolete(delivery: Delivery) -> bool:
         return not event.is_open
     if delivery.kind is MessageKind.TRIP_OVERDUE and isinstance(event, Trip):
         return event.status is not TripStatus.OVERDUE or event.prompt_count > delivery.round_number
-    replaces_delivery = Delivery.link_id == delivery.link_id
-    if delivery.kind in ALL_CLEAR_KINDS:
+    parameters = {
+        "link_id": delivery.link_id,
+        "contact_id": delivery.contact_id,
+        "channel": delivery.channel,
+        "sequence_number": delivery.sequence_number,
+    }
+    statement = select_replacement(is_all_clear=delivery.kind in ALL_CLEAR_KINDS)
+    return db.session.scalar(statement, parameters) is not None
+
+
+@cache
+def select_replacement(is_all_clear: bool) -> Select[UUID]:
+    """Cached, because building the statement takes longer than executing it."""
+    replaces_delivery = Delivery.link_id == bindparam("link_id")
+    if is_all_clear:
         # A delayed "is safe" must not arrive after the alert of a later event.
         replaces_delivery = Delivery.kind.in_(ALERT_KINDS)
-    newer_deliveries = (
+    return (
         select(Delivery.id)
         .join(Delivery.link)
         .where(
-            Link.contact_id == delivery.contact_id,
-            Delivery.channel == delivery.channel,
-            Delivery.sequence_number > delivery.sequence_number,
+            Link.contact_id == bindparam("contact_id"),
+            Delivery.channel == bindparam("channel"),
+            Delivery.sequence_number > bindparam("sequence_number"),
             replaces_delivery,
         )
+        .limit(1)
     )
-    return db.session.scalar(newer_deliveries.limit(1)) is not None

@@ -2,7 +2,6 @@
 
 from datetime import datetime, timedelta
 from functools import cache
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -33,6 +32,12 @@ from waykeep.features.tracking.service import UNRESOLVED_ALERT_LIFETIME, publish
 LEASE_DURATION = timedelta(seconds=30)
 RETRY_DELAYS = [timedelta(seconds=2), timedelta(seconds=15), timedelta(seconds=60)]
 OUTAGE_RETRY_INTERVAL = timedelta(minutes=5)
+# Sets the columns that its parameters name.
+UPDATE_UNSENT_DELIVERY = (
+    update(Delivery)
+    .where(Delivery.id == bindparam("delivery_id"), Delivery.state != DeliveryState.SENT)
+    .returning(Delivery.id)
+)
 
 
 def build_due_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
@@ -127,13 +132,8 @@ def record_unavailability(delivery: Delivery, reason: FailureReason) -> None:
 
 
 def release_lease(delivery: Delivery, **values: object) -> bool:
-    updated_id: UUID | None = db.session.scalar(
-        update(Delivery)
-        .where(Delivery.id == delivery.id, Delivery.state != DeliveryState.SENT)
-        .values(leased_until=None, **values)
-        .returning(Delivery.id)
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {"delivery_id": delivery.id, "leased_until": None, **values}
+    updated_id = db.session.connection().scalar(UPDATE_UNSENT_DELIVERY, parameters)
     if updated_id and delivery.link_id:
         publish_owner_change(delivery.event)
     return updated_id is not None

@@ -23,6 +23,8 @@ class DriverProfile(Model):
     __table_args__ = (
         Index(None, "score", "id", postgresql_where=IS_VISIBLE),
         Index(None, "area_key", "score", "id", postgresql_where=IS_VISIBLE),
+        # Few distinct keys keep it small, so counts and the area list read it instead of the table.
+        Index(None, "area_key", "area", "vehicle_type", postgresql_where=IS_VISIBLE),
         Index(
             None,
             "search_text",

@@ -1,11 +1,14 @@
-"""Bounding boxes and paths, and the SQL conditions that select the rows in them."""
+"""Bounding boxes and paths, and the SQL conditions that select the rows in them.
+
+The conditions take bound parameters, because building a statement costs more than executing it.
+"""
 
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Subquery, Text, cast, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Double, Text, bindparam, func, or_, select
 
 from waykeep.core.distance import METERS_PER_DEGREE, Position
 from waykeep.core.geometry import WGS84_SRID
@@ -15,6 +18,9 @@ from waykeep.features.hazards.models import LocationColumns
 USE_SPHEROID = False
 # A short section has a small bounding box, which makes the spatial index selective.
 SEGMENTS_PER_SECTION = 16
+PATH_SECTIONS = select(
+    func.ST_GeogFromText(func.unnest(bindparam("lines", type_=ARRAY(Text)))).label("line")
+).subquery()
 
 
 def wrap_longitude(lng: float) -> float:
@@ -53,23 +59,35 @@ class BoundingBox:
             west <= position.lng <= east for west, east in self.list_longitude_ranges()
         )
 
-    def build_condition(self, model: type[LocationColumns]) -> ColumnElement[bool]:
-        envelopes = [
-            func.ST_MakeEnvelope(west, self.south, east, self.north, WGS84_SRID)
-            for west, east in self.list_longitude_ranges()
-        ]
-        return or_(*(model.geometry.bool_op("&&")(envelope) for envelope in envelopes))
+    @property
+    def range_count(self) -> int:
+        return len(self.list_longitude_ranges())
+
+    def build_parameters(self) -> dict[str, float]:
+        parameters = {"south": self.south, "north": self.north}
+        for index, (west, east) in enumerate(self.list_longitude_ranges()):
+            parameters |= {f"west_{index}": west, f"east_{index}": east}
+        return parameters
 
 
-def build_path_sections(path: Sequence[Position]) -> Subquery:
-    """Return a subquery whose `line` column holds the sections of a path of 2 or more points."""
+def build_box_condition(model: type[LocationColumns], range_count: int) -> ColumnElement[bool]:
+    """Execute it with `build_parameters` of a box that has this `range_count`."""
+    conditions = []
+    for index in range(range_count):
+        names = (f"west_{index}", "south", f"east_{index}", "north")
+        bounds: list[ColumnElement[float]] = [bindparam(name, type_=Double()) for name in names]
+        conditions.append(model.geometry.bool_op("&&")(func.ST_MakeEnvelope(*bounds, WGS84_SRID)))
+    return or_(*conditions)
+
+
+def build_path_parameters(path: Sequence[Position]) -> dict[str, list[str]]:
+    """Return the parameters of PATH_SECTIONS for a path of 2 or more points."""
     points = [f"{position.lng} {position.lat}" for position in path]
     lines = [
         f"LINESTRING({','.join(points[index : index + SEGMENTS_PER_SECTION + 1])})"
         for index in range(0, len(points) - 1, SEGMENTS_PER_SECTION)
     ]
-    line = func.ST_GeogFromText(func.unnest(cast(lines, ARRAY(Text))))
-    return select(line.label("line")).subquery()
+    return {"lines": lines}
 
 
 def build_distance_condition(

@@ -1,14 +1,30 @@
 """Crash hotspots, derived from crash reports on each request."""
 
+from collections.abc import Mapping
 from datetime import timedelta
+from functools import cache
+from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Double, Subquery, Uuid, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Double,
+    Select,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import db
 from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.features.hazards.areas import (
+    PATH_SECTIONS,
     BoundingBox,
+    build_box_condition,
     build_distance_condition,
 )
 from waykeep.features.hazards.hotspot_cells import Crash, merge_cells
@@ -24,7 +40,8 @@ SEARCH_MARGIN_METERS = 1500
 
 
 def list_hotspots_in_box(box: BoundingBox) -> list[HotspotResponse]:
-    hotspots = derive_hotspots(box.expand(SEARCH_MARGIN_METERS).build_condition(HazardReport))
+    area = box.expand(SEARCH_MARGIN_METERS)
+    hotspots = derive_hotspots(select_box_cells(area.range_count), area.build_parameters())
     return [hotspot for hotspot in hotspots if box.expand(hotspot.radius_meters).contains(hotspot)]
 
 
@@ -37,17 +54,9 @@ def list_hotspots_near(center: Position, radius_meters: float) -> list[HotspotRe
     ]
 
 
-def list_hotspots_along_path(sections: Subquery) -> list[HotspotResponse]:
-    """Return the hotspots whose circle the result of `build_path_sections` enters."""
-    nearby_report_ids = (
-        select(HazardReport.id)
-        .join(
-            sections,
-            build_distance_condition(HazardReport.geography, sections.c.line, SEARCH_MARGIN_METERS),
-        )
-        .where(HazardReport.hotspot_cell_ids.is_not(None))
-    )
-    hotspots = derive_hotspots(HazardReport.id.in_(nearby_report_ids))
+def list_hotspots_along_path(path_parameters: Mapping[str, object]) -> list[HotspotResponse]:
+    """Return the hotspots whose circle the result of `build_path_parameters` enters."""
+    hotspots = derive_hotspots(select_path_cells(), path_parameters)
     if not hotspots:
         return []
 
@@ -62,13 +71,31 @@ def list_hotspots_along_path(sections: Subquery) -> list[HotspotResponse]:
         .render_derived()
     )
     center = func.geography(func.ST_Point(circles.c.lng, circles.c.lat))
-    is_entered = build_distance_condition(center, sections.c.line, circles.c.radius_meters)
-    entered_ids = set(db.session.scalars(select(circles.c.id).join(sections, is_entered)))
+    is_entered = build_distance_condition(center, PATH_SECTIONS.c.line, circles.c.radius_meters)
+    statement = select(circles.c.id).join(PATH_SECTIONS, is_entered)
+    entered_ids = set(db.session.scalars(statement, path_parameters))
     return [hotspot for hotspot in hotspots if hotspot.id in entered_ids]
 
 
-def derive_hotspots(area_condition: ColumnElement[bool]) -> list[HotspotResponse]:
-    """Return the hotspots of the reports that match `area_condition`, most crashes first."""
+@cache
+def select_box_cells(range_count: int) -> Select[*tuple[Any, ...]]:
+    return select_cells(build_box_condition(HazardReport, range_count))
+
+
+@cache
+def select_path_cells() -> Select[*tuple[Any, ...]]:
+    line = PATH_SECTIONS.c.line
+    is_near_path = build_distance_condition(HazardReport.geography, line, SEARCH_MARGIN_METERS)
+    nearby_report_ids = (
+        select(HazardReport.id)
+        .join(PATH_SECTIONS, is_near_path)
+        .where(HazardReport.hotspot_cell_ids.is_not(None))
+    )
+    return select_cells(HazardReport.id.in_(nearby_report_ids))
+
+
+def select_cells(area_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Select the cells with enough recent crashes among the reports in `area_condition`."""
     crashes = (
         select(
             func.unnest(HazardReport.hotspot_cell_ids).label("cell_id"),
@@ -81,19 +108,27 @@ def derive_hotspots(area_condition: ColumnElement[bool]) -> list[HotspotResponse
         .where(
             area_condition,
             HazardReport.hotspot_cell_ids.is_not(None),
-            HazardReport.created_at > get_current_time() - CRASH_WINDOW,
+            HazardReport.created_at > bindparam("window_start", type_=DateTime(timezone=True)),
             ~Hazard.hidden,
         )
         .subquery()
     )
     cell_id, *crash_columns = crashes.c
-    cells = db.session.execute(
+    return (
         select(cell_id, *(func.array_agg(column) for column in crash_columns))
         .group_by(cell_id)
         .having(func.count() >= MIN_CRASH_COUNT)
         .order_by(func.count().desc(), cell_id)
         .limit(MAX_CELL_COUNT)
     )
+
+
+def derive_hotspots(
+    cell_statement: Select[*tuple[Any, ...]], area_parameters: Mapping[str, object]
+) -> list[HotspotResponse]:
+    """Return the hotspots of a `select_cells` statement, most crashes first."""
+    window_start = get_current_time() - CRASH_WINDOW
+    cells = db.session.execute(cell_statement, {**area_parameters, "window_start": window_start})
     hotspots = merge_cells({cell[0]: set(map(Crash, *cell[1:])) for cell in cells})
     hotspots.sort(key=lambda hotspot: hotspot.crash_count_90d, reverse=True)
     return hotspots[:MAX_HOTSPOT_COUNT]

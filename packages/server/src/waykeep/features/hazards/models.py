@@ -3,7 +3,18 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from geoalchemy2 import Geography, Geometry, WKBElement
-from sqlalchemy import ARRAY, BigInteger, ColumnElement, Computed, ForeignKey, Index, and_, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Computed,
+    DateTime,
+    ForeignKey,
+    Index,
+    and_,
+    bindparam,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waykeep.core.clock import get_current_time
@@ -96,7 +107,9 @@ def get_expiry_cutoff() -> datetime:
 
 
 def build_active_condition() -> ColumnElement[bool]:
-    return and_(~Hazard.expired, ~Hazard.hidden, Hazard.last_confirmed_at > get_expiry_cutoff())
+    """Reads the clock at each execution, so a statement can be built once."""
+    cutoff = bindparam("expiry_cutoff", callable_=get_expiry_cutoff, type_=DateTime(timezone=True))
+    return and_(~Hazard.expired, ~Hazard.hidden, Hazard.last_confirmed_at > cutoff)
 
 
 class HazardReport(LocationColumns, Model):

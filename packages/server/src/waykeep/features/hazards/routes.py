@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 from flask import Response
 from flask_limiter import RateLimitExceeded
 
+from waykeep.core.database import read_without_transaction
 from waykeep.core.pagination import PageQuery
 from waykeep.features.accounts.authentication import get_current_user, token_auth
 from waykeep.features.accounts.user_rate_limits import format_limit_error, limit_per_user
@@ -30,6 +31,7 @@ blueprint.register_error_handler(RateLimitExceeded, format_limit_error)
 
 
 @blueprint.get("/hazards")
+@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(BoundingBoxQuery, location="query")
 @blueprint.output(HazardPage)
@@ -39,6 +41,7 @@ def list_hazards(query_data: BoundingBoxQuery) -> Response:
 
 
 @blueprint.get("/hazards/nearby")
+@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(NearbyHazardsQuery, location="query")
 @blueprint.output(NearbyHazardsResponse)
@@ -47,6 +50,7 @@ def list_nearby_hazards(query_data: NearbyHazardsQuery) -> NearbyHazardsResponse
 
 
 @blueprint.post("/hazards/along-route")
+@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(RouteHazardsRequest)
 @blueprint.output(RouteHazardsResponse)
@@ -55,6 +59,7 @@ def list_route_hazards(json_data: RouteHazardsRequest) -> RouteHazardsResponse:
 
 
 @blueprint.get("/hotspots")
+@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(BoundingBoxQuery, location="query")
 @blueprint.output(HotspotPage)

@@ -1,7 +1,8 @@
 """Active hazards by bounding box, around a point and along a path."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from functools import cache
 
 from sqlalchemy import Select, Text, cast, func, literal, select
 
@@ -10,10 +11,12 @@ from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.core.geometry import build_point
 from waykeep.features.hazards import hotspots
 from waykeep.features.hazards.areas import (
+    PATH_SECTIONS,
     USE_SPHEROID,
     BoundingBox,
+    build_box_condition,
     build_distance_condition,
-    build_path_sections,
+    build_path_parameters,
 )
 from waykeep.features.hazards.models import Hazard, HazardStatus, build_active_condition
 from waykeep.features.hazards.schemas import (
@@ -46,8 +49,33 @@ def select_active_hazards() -> Select[*tuple[object, ...]]:
     return select(*ACTIVE_HAZARD_COLUMNS).where(build_active_condition())
 
 
-def fetch_hazards(statement: Select[*tuple[object, ...]]) -> list[HazardResponse]:
-    return [HazardResponse(**row) for row in db.session.execute(statement).mappings()]
+def fetch_hazards(
+    statement: Select[*tuple[object, ...]], parameters: Mapping[str, object] | None = None
+) -> list[HazardResponse]:
+    return [HazardResponse(**row) for row in db.session.execute(statement, parameters).mappings()]
+
+
+@cache
+def select_box_json(range_count: int, limit: int) -> Select[int, str]:
+    hazards = (
+        select_active_hazards()
+        .where(build_box_condition(Hazard, range_count))
+        .limit(limit)
+        .subquery()
+    )
+    return select(func.count(), cast(func.json_agg(hazards.table_valued()), Text))
+
+
+@cache
+def select_path_hazards() -> Select[*tuple[object, ...]]:
+    line = PATH_SECTIONS.c.line
+    is_on_path = build_distance_condition(Hazard.geography, line, ROUTE_CORRIDOR_METERS)
+    return (
+        select_active_hazards()
+        .join_from(Hazard, PATH_SECTIONS, is_on_path)
+        .distinct()
+        .limit(MAX_ROUTE_HAZARD_COUNT)
+    )
 
 
 def fetch_box_page_json(box: BoundingBox) -> str:
@@ -56,15 +84,8 @@ def fetch_box_page_json(box: BoundingBox) -> str:
     Every movement of the map makes this request, so PostgreSQL serializes the hazards: doing it
     in Python takes several times as long as the query.
     """
-    hazards = (
-        select_active_hazards()
-        .where(box.build_condition(Hazard))
-        .limit(MAX_BOX_HAZARD_COUNT + 1)
-        .subquery()
-    )
-    hazard_count, items_json = db.session.execute(
-        select(func.count(), cast(func.json_agg(hazards.table_valued()), Text))
-    ).one()
+    statement = select_box_json(box.range_count, MAX_BOX_HAZARD_COUNT + 1)
+    hazard_count, items_json = db.session.execute(statement, box.build_parameters()).one()
     if hazard_count <= MAX_BOX_HAZARD_COUNT:
         return f'{{"items":{items_json or "[]"},"clusters":[],"nextCursor":null}}'
     page = HazardPage(items=[], clusters=list_clusters(box), next_cursor=None)
@@ -78,8 +99,9 @@ def list_clusters(box: BoundingBox) -> list[HazardClusterResponse]:
     cell_degrees = 2.0 ** math.ceil(math.log2(min_cell_degrees))
     rows = db.session.execute(
         select(func.avg(Hazard.lat), func.avg(Hazard.lng), func.count())
-        .where(build_active_condition(), box.build_condition(Hazard))
-        .group_by(func.floor(Hazard.lat / cell_degrees), func.floor(Hazard.lng / cell_degrees))
+        .where(build_active_condition(), build_box_condition(Hazard, box.range_count))
+        .group_by(func.floor(Hazard.lat / cell_degrees), func.floor(Hazard.lng / cell_degrees)),
+        box.build_parameters(),
     )
     return [HazardClusterResponse(lat=lat, lng=lng, hazard_count=count) for lat, lng, count in rows]
 
@@ -108,14 +130,8 @@ def list_hazards_along_path(path: Sequence[Position]) -> RouteHazardsResponse:
     """Return the active hazards and the hotspots on a path, in no particular order."""
     if len(path) < 2:
         return RouteHazardsResponse(hazards=[], hotspots=[])
-    sections = build_path_sections(path)
-    is_on_path = build_distance_condition(Hazard.geography, sections.c.line, ROUTE_CORRIDOR_METERS)
-    hazards = fetch_hazards(
-        select_active_hazards()
-        .join_from(Hazard, sections, is_on_path)
-        .distinct()
-        .limit(MAX_ROUTE_HAZARD_COUNT)
-    )
+    parameters = build_path_parameters(path)
     return RouteHazardsResponse(
-        hazards=hazards, hotspots=hotspots.list_hotspots_along_path(sections)
+        hazards=fetch_hazards(select_path_hazards(), parameters),
+        hotspots=hotspots.list_hotspots_along_path(parameters),
     )

@@ -4,9 +4,11 @@ from waykeep.core.database import db
 from waykeep.core.errors import NotFoundError
 from waykeep.features.regions.models import Region
 
+SELECT_REGION = select(Region)
+
 
 def find_region() -> Region | None:
-    return db.session.scalar(select(Region))
+    return db.session.scalar(SELECT_REGION)
 
 
 def get_region() -> Region:

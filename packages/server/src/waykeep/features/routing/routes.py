@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from waykeep.core.database import read_without_transaction
 from waykeep.core.rate_limits import limiter
 from waykeep.features.accounts.authentication import get_current_user_key, token_auth
 from waykeep.features.routing import amenities, service
@@ -14,6 +15,7 @@ limit_routing_requests = limiter.shared_limit(
 
 
 @blueprint.post("/routes")
+@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @limit_routing_requests
 @blueprint.input(RouteRequest)
