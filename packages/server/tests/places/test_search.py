@@ -92,6 +92,12 @@ def test_unknown_house_number_finds_the_street(search_names):
     assert search_names("99 boulevard des moulins") == ["Boulevard des Moulins"]
 
 
+def test_connecting_word_that_the_name_lacks_is_ignored(search_names, extract):
+    extract.add_node((10, 10), natural="beach", name="Plage Larvotto")
+
+    assert search_names("plage du larvotto") == ["Plage Larvotto"]
+
+
 def test_place_is_found_by_its_english_name(search_names, extract):
     extract.add_node((10, 10), tourism="museum", name="Musée Naval", **{"name:en": "Ship Museum"})
 

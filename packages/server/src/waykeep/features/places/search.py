@@ -23,6 +23,8 @@ Term = set[str]
 
 MAX_RESULT_COUNT = 15
 MAX_TERM_COUNT = 10
+# People type "du", "of" or "the" where the mapped name has none.
+MAX_CONNECTING_WORD_LENGTH = 3
 # Only abbreviations that are not a prefix of their word need an entry.
 ABBREVIATIONS = {
     "bd": {"boulevard"},
@@ -111,7 +113,7 @@ def get_region_center() -> Coordinates:
 
 
 def generate_interpretations(words: Sequence[str]) -> Iterator[list[Term]]:
-    """Yield the terms as typed, then with typing errors corrected, then without house numbers."""
+    """Yield the terms as typed, then corrected, then without house numbers or connecting words."""
     terms = [{word, *ABBREVIATIONS.get(word, ())} for word in words]
     yield terms
     corrected_terms = [
@@ -120,8 +122,11 @@ def generate_interpretations(words: Sequence[str]) -> Iterator[list[Term]]:
     if corrected_terms != terms:
         yield corrected_terms
     words_without_numbers = [word for word in words if not word[0].isdecimal()]
+    long_words = [word for word in words if len(word) > MAX_CONNECTING_WORD_LENGTH]
     if 0 < len(words_without_numbers) < len(words):
         yield from generate_interpretations(words_without_numbers)
+    elif 0 < len(long_words) < len(words):
+        yield from generate_interpretations(long_words)
 
 
 def build_query_parameters(terms: Sequence[Term], origin: Coordinates) -> dict[str, object]:
