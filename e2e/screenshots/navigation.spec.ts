@@ -109,6 +109,20 @@ test('navigation', async ({ openPhone }) => {
   await captureScreen(page, 'navigation-no-gps');
 });
 
+test('the simulator’s car display', async ({ openPhone }) => {
+  const page = await openPhone(await createAccount());
+  await previewRouteToBeach(page);
+  await pressButton(page, 'Start');
+  await page.setViewportSize({ width: 1000, height: 1100 });
+  await page.addStyleTag({ content: '#simulator { display: grid }' });
+
+  await page.getByLabel('Car connected').check();
+  await pressButton(page, 'Follow the navigation route');
+
+  await expect(page.locator('.car-maneuver')).toContainText('onto');
+  await page.screenshot({ path: 'screenshots/car-display.png' });
+});
+
 test('navigation off the route, and the arrival', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());
   await previewRouteToBeach(page);

@@ -11,7 +11,7 @@ export async function searchPlace(page: Page, text: string): Promise<void> {
 export async function previewRouteToBeach(page: Page): Promise<void> {
   await searchPlace(page, 'plage du larvoto');
   await page
-    .getByRole('button', { name: /^Plage du Larvotto/ })
+    .getByRole('button', { name: /^Plage Larvotto/ })
     .first()
     .click();
   await expect(page.getByRole('radio', { name: /^Fastest/ })).toBeVisible();

@@ -50,12 +50,12 @@ export function createGuidanceState(
   index: RouteIndex,
   previous?: GuidanceState
 ): GuidanceState {
+  const speedMetersPerSecond = previous?.progress.speedMetersPerSecond ?? 0;
   // A moving vehicle is already departing, and its first turn may be seconds away.
   const isUnderWay =
-    (previous?.progress.speedMetersPerSecond ?? 0) >=
-    MIN_VEHICLE_SPEED_METERS_PER_SECOND;
+    speedMetersPerSecond >= MIN_VEHICLE_SPEED_METERS_PER_SECOND;
   return {
-    progress: getInitialProgress(index),
+    progress: { ...getInitialProgress(index), speedMetersPerSecond },
     voice: isUnderWay ? DEPARTED_VOICE_STATE : INITIAL_VOICE_STATE,
     lastReroute: previous?.lastReroute ?? null,
   };

@@ -21,7 +21,7 @@ const LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 export function formatHazardTotal(counts: HazardCounts): string {
   const { potholeCount, crashCount, otherCount, hotspotCount } = counts;
   const total = potholeCount + crashCount + otherCount + hotspotCount;
-  return total === 0 ? 'no known hazards' : formatCount(total, 'hazard');
+  return formatCount(total, 'hazard');
 }
 
 /** Returns, for example, "3 potholes and 1 crash hotspot". */
@@ -46,7 +46,7 @@ export function formatExtraTime(
     seconds => Math.max(1, Math.round(seconds / 60))
   );
   return minutes > fastestMinutes
-    ? `${formatTravelTime((minutes - fastestMinutes) * 60)} longer`
+    ? `+${formatTravelTime((minutes - fastestMinutes) * 60)}`
     : 'Same time';
 }
 

@@ -24,6 +24,8 @@ const KINDS_WITH_BANNER: SheetContent['kind'][] = [
   'reportHazard',
   'hazard',
   'hotspot',
+  'activeTrip',
+  'shareMovement',
 ];
 
 export function NavigationSheet(_props: SheetProps<'navigation'>) {

@@ -2,7 +2,10 @@
 
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner } from '../../../components/feedback/Banner';
+import { useMapScene } from '../../../components/map/mapScene';
+import { useSheetTopInset } from '../../../components/map/sheetDetents';
 import { AppText } from '../../../components/text/AppText';
 import {
   formatExtraTime,
@@ -11,36 +14,30 @@ import {
 import type { RoutePreview } from './useRoutePreview';
 
 export function AvoidedHazardsBanner({ preview }: { preview: RoutePreview }) {
+  const topInset = useSheetTopInset();
+  // At the sheet's full height, SOS occupies the banner's position.
+  const isSheetFull = useStore(
+    useMapScene().store,
+    state => state.sheetHeight >= state.layoutHeight - topInset
+  );
   const fastestRoute = preview.routes.find(({ kind }) => kind === 'fastest');
   const saferRoute = preview.routes.find(({ kind }) => kind === 'fewerHazards');
-  if (!fastestRoute || !saferRoute) return null;
+  if (!fastestRoute || !saferRoute || isSheetFull) return null;
 
   const isSelected = saferRoute === preview.selectedRoute;
-  const extraTime = formatExtraTime(
-    saferRoute.durationSeconds,
-    fastestRoute.durationSeconds
-  );
+  const hazards = formatHazardCounts(saferRoute.avoidedHazards);
   return (
     <Banner
       icon={ShieldCheck}
       tone="success"
-      title={
-        isSelected
-          ? 'This route has fewer hazards'
-          : 'Another route has fewer hazards'
-      }
-      message={`${extraTime}, avoids ${formatHazardCounts(saferRoute.avoidedHazards)}`}
+      title={`${isSelected ? 'This' : 'Another'} route avoids ${hazards}`}
       trailing={
-        !isSelected && (
-          <AppText
-            variant="compact"
-            weight="semiBold"
-            color="accent"
-            style={styles.action}
-          >
-            Use it
-          </AppText>
-        )
+        <AppText variant="compact" color="textSecondary" style={styles.time}>
+          {formatExtraTime(
+            saferRoute.durationSeconds,
+            fastestRoute.durationSeconds
+          )}
+        </AppText>
       }
       onPress={
         isSelected ? undefined : () => preview.selectRoute('fewerHazards')
@@ -49,4 +46,4 @@ export function AvoidedHazardsBanner({ preview }: { preview: RoutePreview }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexShrink: 0 } });
+const styles = StyleSheet.create({ time: { flexShrink: 0 } });

@@ -29,6 +29,8 @@ interface Arrow {
   isMirrored?: boolean;
 }
 
+const MIN_SIZE_FOR_NUMBER = 32;
+
 const SLIGHT_TURN = { path: 'M7 21v-6a5 5 0 0 1 1.5-3.5L17 3M10 3h7v7' };
 const TURN = { path: 'M4.5 21v-8a4 4 0 0 1 4-4H20M15 4l5 5-5 5' };
 const SHARP_TURN = { path: 'M5 21V6a1.6 1.6 0 0 1 2.7-1.1L19 16M19 9v7h-7' };
@@ -56,7 +58,7 @@ const SYMBOLS: Record<Maneuver, Arrow | { icon: LucideIcon }> = {
     otherRoad: 'M12 11c0 5 5 6 6 10',
   },
   roundabout: {
-    path: 'M12 22.5V18a7.5 7.5 0 1 0-7.5-7.5V14M1.7 11.7l2.8 2.8 2.8-2.8',
+    path: 'M12 22.5V18a7.5 7.5 0 1 0-7.5-7.5V16M1.7 13.5l2.8 2.8 2.8-2.8',
   },
   slightRight: SLIGHT_TURN,
   slightLeft: { ...SLIGHT_TURN, isMirrored: true },
@@ -102,7 +104,7 @@ export function ManeuverIcon({
           ) : null}
           <Path d={symbol.path} />
         </G>
-        {roundaboutExitNumber !== null && (
+        {roundaboutExitNumber !== null && size >= MIN_SIZE_FOR_NUMBER && (
           <SvgText
             x={12}
             y={13.6}

@@ -31,47 +31,54 @@ export function RouteDurationPin({
   onPress,
 }: RouteDurationPinProps) {
   const palette = usePalette();
-  const coordinates = useMemo(
-    () => findLabelPoint(route.geometry, otherRoute?.geometry),
-    [route, otherRoute]
-  );
+  const { coordinates, isBelow } = useMemo(() => {
+    const point = findLabelPoint(route.geometry, otherRoute?.geometry);
+    const otherPoint =
+      otherRoute && findLabelPoint(otherRoute.geometry, route.geometry);
+    // The southern label hangs below its route, so that the two never overlap.
+    return {
+      coordinates: point,
+      isBelow: otherPoint !== undefined && point.lat < otherPoint.lat,
+    };
+  }, [route, otherRoute]);
   const duration = formatTravelTime(route.durationSeconds);
   const fill = {
     backgroundColor: isSelected ? palette.accent : palette.floatingSurface,
   };
   return (
-    <MapPin
-      id={`route-duration-${route.kind}`}
-      coordinates={coordinates}
-      anchor="bottom"
-    >
-      <Touchable
-        aria-label={`${ROUTE_KIND_LABELS[route.kind]}, ${duration}`}
-        onPress={onPress}
-        style={styles.touchArea}
-      >
-        <View style={[styles.label, fill]}>
-          <AppText
-            variant="detail"
-            weight="semiBold"
-            color={isSelected ? 'onAccent' : 'text'}
-            allowFontScaling={false}
-          >
-            {duration}
-          </AppText>
-        </View>
-        <View style={[styles.pointer, fill]} />
-      </Touchable>
+    <MapPin id={`route-duration-${route.kind}`} coordinates={coordinates}>
+      <View style={[styles.marker, isBelow && styles.reversed]}>
+        <Touchable
+          aria-label={`${ROUTE_KIND_LABELS[route.kind]}, ${duration}`}
+          onPress={onPress}
+          style={[styles.touchArea, isBelow && styles.reversed]}
+        >
+          <View style={[styles.label, fill]}>
+            <AppText
+              variant="detail"
+              weight="semiBold"
+              color={isSelected ? 'onAccent' : 'text'}
+              allowFontScaling={false}
+            >
+              {duration}
+            </AppText>
+          </View>
+          <View style={[styles.pointer, fill]} />
+        </Touchable>
+      </View>
     </MapPin>
   );
 }
 
 const styles = StyleSheet.create({
+  // The point is at the marker's centre, and the label fills one half.
+  marker: { height: 2 * MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
+  reversed: { flexDirection: 'column-reverse' },
   touchArea: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingBottom: spacing.xs,
+    height: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.s,
   },
   label: {
     paddingHorizontal: spacing.s,
@@ -82,7 +89,7 @@ const styles = StyleSheet.create({
   pointer: {
     width: 8,
     height: 8,
-    marginTop: -4,
+    marginVertical: -4,
     transform: [{ rotate: '45deg' }],
   },
 });

@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../context/ServicesContext';
-import type { Coordinates } from '../../../domain/geometry';
+import { getDistanceMeters, type Coordinates } from '../../../domain/geometry';
 import {
   fetchRoutes,
   type Route,
@@ -22,6 +22,15 @@ interface RoutePreviewOptions extends RouteEndpoints {
 export type RoutePreview = ReturnType<typeof useRoutePreview>;
 
 const NO_ROUTES: Route[] = [];
+const MAX_ORIGIN_SHIFT_METERS = 400;
+
+function isWithin(
+  a: Coordinates | null,
+  b: Coordinates | null | undefined,
+  meters: number
+): boolean {
+  return a && b ? getDistanceMeters(a, b) <= meters : false;
+}
 
 function useRoutes(endpoints: RouteEndpoints, mode: TripMode) {
   const { http } = useServices();
@@ -29,11 +38,20 @@ function useRoutes(endpoints: RouteEndpoints, mode: TripMode) {
     point => point && { lat: point.lat, lng: point.lng }
   );
   return useQuery({
-    queryKey: ['routes', mode, origin, destination],
+    queryKey: ['routes', mode, origin, destination] as const,
     queryFn:
       origin && destination
         ? () => fetchRoutes(http, { origin, destination, mode })
         : skipToken,
+    // A moving user's routes stay on screen while those from the new position load.
+    placeholderData: (previousRoutes, previousQuery) => {
+      const [, , previousOrigin, previousDestination] =
+        previousQuery?.queryKey ?? [];
+      const isSameJourney =
+        isWithin(origin, previousOrigin, MAX_ORIGIN_SHIFT_METERS) &&
+        isWithin(destination, previousDestination, 0);
+      return isSameJourney ? previousRoutes : undefined;
+    },
   });
 }
 
