@@ -1,5 +1,6 @@
 import {
   followNavigationRoute,
+  movePhone,
   previewRouteToBeach,
 } from '../support/directions';
 import { expect, pressButton, test } from '../support/fixtures';
@@ -32,6 +33,7 @@ test('a misspelt search leads to spoken guidance all the way to the arrival', as
   openPhone,
 }) => {
   const page = await openPhone(await createAccount());
+  await movePhone(page, 43.7425, 7.4305);
   await previewRouteToBeach(page);
   await pressButton(page, 'Start');
 
@@ -60,10 +62,7 @@ test('leaving the route gives a new one from the user’s position', async ({
   await pressButton(page, 'Start');
 
   const fontvieille = { lat: 43.7275, lng: 7.4165 };
-  await page.evaluate(
-    position => window.simulator.movement.moveTo(position),
-    fontvieille
-  );
+  await movePhone(page, fontvieille.lat, fontvieille.lng);
 
   await expect
     .poll(() =>

@@ -1,19 +1,12 @@
-import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/capture';
 import {
   followNavigationRoute,
+  movePhone,
   previewRouteToBeach,
   searchPlace,
 } from '../support/directions';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
 import { createAccount } from '../support/server';
-
-async function movePhone(page: Page, lat: number, lng: number): Promise<void> {
-  await page.evaluate(position => window.simulator.movement.moveTo(position), {
-    lat,
-    lng,
-  });
-}
 
 test('search', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());

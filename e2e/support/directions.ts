@@ -32,3 +32,14 @@ export async function followNavigationRoute(
     { speedKmh, timeScale }
   );
 }
+
+export async function movePhone(
+  page: Page,
+  lat: number,
+  lng: number
+): Promise<void> {
+  await page.evaluate(position => window.simulator.movement.moveTo(position), {
+    lat,
+    lng,
+  });
+}

@@ -18,9 +18,10 @@ import type {
   CarManeuver,
 } from '../services/device/carDisplay';
 import type { CoreServices } from './coreServices';
-import type { Drive, DriveWarning } from './drive';
+import type { Drive } from './drive';
 import type { Guidance } from './guidance';
 import { getDrivingSide } from './guidanceSession';
+import type { DriveWarning } from './hazardAlerts';
 import type { Trips } from './trips';
 
 const EXTENSION_MINUTES = 15;

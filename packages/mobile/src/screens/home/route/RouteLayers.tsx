@@ -16,7 +16,7 @@ import {
 } from '../../../domain/geometry';
 import { STREET_ZOOM } from '../../../hooks/useInitialCamera';
 import { radii } from '../../../theme/metrics';
-import { AvoidedHazardsBanner } from './AvoidedHazardsBanner';
+import { AvoidedHazards } from './AvoidedHazards';
 import { DestinationPin } from './DestinationPin';
 import { RouteDurationPin } from './RouteDurationPin';
 import type { RoutePreview } from './useRoutePreview';
@@ -65,7 +65,7 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
   return (
     <>
       <MapSlot name="header">
-        <AvoidedHazardsBanner preview={preview} />
+        <AvoidedHazards preview={preview} placement="map" />
       </MapSlot>
       <MapLine
         id="route-alternative"

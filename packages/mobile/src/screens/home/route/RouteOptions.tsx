@@ -8,6 +8,7 @@ import { Row } from '../../../components/layout/Row';
 import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../context/PaletteContext';
 import { spacing } from '../../../theme/metrics';
+import { AvoidedHazards } from './AvoidedHazards';
 import { describeRoutingError } from './describeRoutingError';
 import { ROUTE_CARD_HEIGHT, RouteCard } from './RouteCard';
 import { BUS_ESTIMATE_NOTE } from './tripModes';
@@ -45,6 +46,7 @@ export function RouteOptions({ preview }: { preview: RoutePreview }) {
           />
         ))}
       </Row>
+      <AvoidedHazards preview={preview} placement="sheet" />
       {mode === 'bus' && (
         <AppText variant="detail" color="textSecondary">
           {BUS_ESTIMATE_NOTE}
