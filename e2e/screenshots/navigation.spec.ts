@@ -107,7 +107,9 @@ test('the simulator’s car display', async ({ openPhone }) => {
   await previewRouteToBeach(page);
   await pressButton(page, 'Start');
   await page.setViewportSize({ width: 1000, height: 1100 });
-  await page.addStyleTag({ content: '#simulator { display: grid }' });
+  await page.addStyleTag({
+    content: '#simulator-panel { display: grid }',
+  });
 
   await page.getByLabel('Car connected').check();
   await pressButton(page, 'Follow the navigation route');
