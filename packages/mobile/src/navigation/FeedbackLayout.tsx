@@ -1,7 +1,7 @@
 // Shows the toasts and the dialog above its children.
 
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogCard } from '../components/feedback/DialogCard';
@@ -16,9 +16,17 @@ export function FeedbackLayout({ children }: PropsWithChildren) {
   const { feedback } = useServices();
   const insets = useSafeAreaInsets();
   const { toasts, dialog } = useStore(feedback.store);
+
+  // The dialog is at the bottom of the screen, where the keyboard would cover it.
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
   return (
     <>
+      {/* If this view were flattened, each dialog would reparent the native screens. */}
       <View
+        collapsable={false}
         style={styles.content}
         importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
       >

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildContact } from '../../../dev/fakes/server/contactRoutes';
 import { FakeHttpError } from '../../../dev/fakes/server/FakeRouter';
 import { FakeServer } from '../../../dev/fakes/server/FakeServer';
@@ -104,6 +105,15 @@ test('leaving with unsaved input asks first', async () => {
   await pressButton('Back to Contacts');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a question dismisses the keyboard, which would cover it', async () => {
+  await startNewContact();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Back to Contacts');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a switch change is saved', async () => {
