@@ -1,7 +1,11 @@
 // Gives every signed-in screen SOS and the status banners, and opens the screens
 // that stores request.
 
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SafetyChromeContext } from '../context/SafetyChromeContext';
@@ -10,21 +14,43 @@ import { usePanicTrigger } from '../screens/panic/usePanicTrigger';
 import { StatusBanners } from './StatusBanners';
 
 interface RootLayoutProps extends PropsWithChildren {
-  routeNames: string[];
+  state: NavigationState;
 }
 
-export function RootLayout({
-  routeNames,
-  children,
-}: RootLayoutProps): ReactElement {
+/** Saving the name removes Welcome, also from below an open SOS screen. */
+function useTabsAtStackBase({ routeNames, routes }: NavigationState): void {
   const navigation = useNavigation();
-  const { screenRequests } = useServices();
-  const request = useStore(screenRequests.store, state => state.request);
+  useEffect(() => {
+    const hasBase = ['Tabs', 'Welcome'].includes(routes[0].name);
+    if (hasBase || !routeNames.includes('Tabs')) return;
+    navigation.dispatch(
+      CommonActions.reset({
+        index: routes.length,
+        routes: [
+          { name: 'Tabs' },
+          ...routes.map(({ key, name, params }) => ({ key, name, params })),
+        ],
+      })
+    );
+  }, [navigation, routeNames, routes]);
+}
+
+export function RootLayout({ state, children }: RootLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const { panic, screenRequests } = useServices();
+  const request = useStore(screenRequests.store, requests => requests.request);
+  const isCountingDown = useStore(
+    panic.store,
+    ({ countdownEndsAtMs }) => countdownEndsAtMs !== null
+  );
   const panicTrigger = usePanicTrigger();
-  const isSignedIn = routeNames.includes('Tabs');
+  const isSignedIn = state.routeNames.includes('Tabs');
+  useTabsAtStackBase(state);
 
   useEffect(() => {
     if (!request || !isSignedIn) return;
+    // Another screen would hide Cancel, so its request waits for the countdown's end.
+    if (isCountingDown && request.screen !== 'PanicActive') return;
     screenRequests.clearRequest();
     if (request.screen === 'Home') {
       const params = { screen: 'Home', pop: true } as const;
@@ -34,7 +60,7 @@ export function RootLayout({
     } else {
       navigation.navigate(request.screen);
     }
-  }, [navigation, screenRequests, request, isSignedIn]);
+  }, [navigation, screenRequests, request, isSignedIn, isCountingDown]);
 
   return (
     <SafetyChromeContext

@@ -58,13 +58,17 @@ const Tabs = createBottomTabNavigator({
 
 export const RootStack = createNativeStackNavigator({
   layout: ({ children, state }) => (
-    <RootLayout routeNames={state.routeNames}>{children}</RootLayout>
+    <RootLayout state={state}>{children}</RootLayout>
   ),
   screenOptions,
   groups: {
     SignedOut: {
       if: useIsSignedOut,
-      screens: { SignIn: SignInScreen, SignInCode: SignInCodeScreen },
+      screens: {
+        SignIn: SignInScreen,
+        SignInCode: SignInCodeScreen,
+        Privacy: PrivacyScreen,
+      },
     },
     FirstRun: { if: useIsFirstRun, screens: { Welcome: WelcomeScreen } },
     SignedIn: {
@@ -81,9 +85,10 @@ export const RootStack = createNativeStackNavigator({
         ...settingsScreens,
         ...tourScreens,
         ...tripScreens,
+        // In both groups, so that a sign-out closes it instead of leaving it alone in the stack.
+        Privacy: PrivacyScreen,
       },
     },
-    Public: { screens: { Privacy: PrivacyScreen } },
   },
 });
 

@@ -228,3 +228,27 @@ test('an offline "I’m safe" shows as not sent', async () => {
   expect(screen.getByText('“I’m safe” isn’t sent yet')).toBeOnTheScreen();
   expect(screen.queryByText('SMS sent')).toBeNull();
 });
+
+test('a request for another screen leaves the countdown open', async () => {
+  const { services } = await renderWithContact();
+  await pressButton('SOS');
+
+  act(() => services.screenRequests.showScreen({ screen: 'Home' }));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+});
+
+test('Cancel leads to the map if the first run ended during the countdown', async () => {
+  const server = new FakeServer();
+  server.accounts.user.displayName = '';
+  const { services } = await renderApp({ server });
+  await pressButton('SOS');
+  act(() =>
+    services.session.setUser({ ...server.accounts.user, displayName: 'Amara' })
+  );
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+});

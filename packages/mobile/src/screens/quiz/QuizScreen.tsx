@@ -54,9 +54,10 @@ function ResultRow({ score, playedAt }: QuizResult) {
 export function QuizScreen() {
   const navigation = useNavigation();
   const resultsQuery = useQuizResults();
-  const startAction = useStartRound(round =>
-    navigation.navigate('QuizRound', { round })
-  );
+  const startAction = useStartRound(round => {
+    // During the request the user may have gone back, or started an SOS.
+    if (navigation.isFocused()) navigation.navigate('QuizRound', { round });
+  });
   const results = resultsQuery.data;
 
   const header = results?.totalCount ? (

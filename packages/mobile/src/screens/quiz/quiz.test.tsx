@@ -1,5 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 async function startQuiz() {
   const launch = await renderApp();
@@ -73,4 +77,15 @@ test('Play again starts at the first question', async () => {
   await pressButton('Play again');
 
   expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
+});
+
+test('a round that loads during the SOS countdown does not cover it', async () => {
+  await renderApp();
+  await pressButton('Quiz');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start quiz' }));
+  fireEvent.press(screen.getByRole('button', { name: 'SOS' }));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { dependencies } from '../../../package.json';
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { FakeHttpError } from '../../../dev/fakes/server/FakeRouter';
@@ -147,4 +147,15 @@ test('the Licences screen lists every dependency', () => {
   expect(libraries.map(library => library.name)).toEqual(
     Object.keys(dependencies)
   );
+});
+
+test('a sign-out while Privacy is open returns to sign-in', async () => {
+  const { services } = await openSettings();
+  await pressButton('Privacy');
+
+  await act(() => services.session.endSession());
+
+  expect(
+    await screen.findByRole('button', { name: 'Send code' })
+  ).toBeOnTheScreen();
 });
