@@ -14,14 +14,12 @@ from waykeep.features.health import routes as health_routes
 from waykeep.features.links import routes as links_routes
 from waykeep.features.moderation import routes as moderation_routes
 from waykeep.features.panic import routes as panic_routes
-from waykeep.features.panic import tasks as panic_tasks
 from waykeep.features.places import routes as places_routes
 from waykeep.features.quiz import routes as quiz_routes
 from waykeep.features.regions import commands as regions_commands
 from waykeep.features.regions import routes as regions_routes
 from waykeep.features.routing import routes as routing_routes
 from waykeep.features.sharing import routes as sharing_routes
-from waykeep.features.sharing import tasks as sharing_tasks
 from waykeep.features.tours import routes as tours_routes
 from waykeep.features.tracking import routes as tracking_routes
 from waykeep.features.tracking import tasks as tracking_tasks
@@ -55,8 +53,6 @@ PERIODIC_TASKS = [
     *accounts_tasks.PERIODIC_TASKS,
     *deliveries_tasks.PERIODIC_TASKS,
     *hazards_tasks.PERIODIC_TASKS,
-    *panic_tasks.PERIODIC_TASKS,
-    *sharing_tasks.PERIODIC_TASKS,
     *tracking_tasks.PERIODIC_TASKS,
     *trips_tasks.PERIODIC_TASKS,
 ]

@@ -1,3 +1,0 @@
-from waykeep.core.task_queue import PeriodicTask
-
-PERIODIC_TASKS: list[PeriodicTask] = []
