@@ -58,6 +58,20 @@ def test_alert_resolved_offline_sends_one_message_that_says_both(user_client, em
     assert "ended it at 11:50" in message.text
 
 
+def test_sos_resolved_offline_does_not_end_a_later_alert(user_client, alert_url, email_outbox):
+    times = {"raisedAt": format_time(minutes=-30), "resolvedAt": format_time(minutes=-10)}
+
+    user_client.post("/api/panic-alerts", json=times)
+
+    assert list_subjects(email_outbox) == ["SOS: Camille needs help"]
+
+
+def test_resolution_time_needs_no_raising_time(user_client):
+    response = user_client.post("/api/panic-alerts", json={"resolvedAt": format_time(minutes=-10)})
+
+    assert response.json["status"] == "resolved"
+
+
 def test_replay_that_adds_a_resolution_time_resolves_the_alert(user_client):
     request = {"id": str(uuid4())}
     user_client.post("/api/panic-alerts", json=request)

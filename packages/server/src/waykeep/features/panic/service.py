@@ -38,8 +38,10 @@ def raise_alert(user: User, request: PanicAlertRequest) -> PanicAlert:
     alert_id = get_alert_id(request.id) if request.id else None
     replayed_alert = tracking.find_replayed_event(PanicAlert, user, alert_id)
     alert = replayed_alert or record_sos(user, request)
-    if request.resolved_at:
-        mark_resolved(alert, convert_phone_time(request.resolved_at, request.sent_at))
+    resolved_at = request.resolved_at and convert_phone_time(request.resolved_at, request.sent_at)
+    # An SOS that was resolved offline must not end a later one from another of the user's phones.
+    if resolved_at and alert.alerted_at - resolved_at <= REPEAT_INTERVAL:
+        mark_resolved(alert, resolved_at)
     elif not replayed_alert:
         enqueue_messages(alert, list_links(alert), MessageKind.PANIC_ALERT, alert.round_number)
     tracking.publish_event_change(alert)
@@ -49,7 +51,7 @@ def raise_alert(user: User, request: PanicAlertRequest) -> PanicAlert:
 
 def record_sos(user: User, request: PanicAlertRequest) -> PanicAlert:
     """Add the SOS to the user's open alert, or to a new one."""
-    raised_at = convert_phone_time(request.raised_at, request.sent_at)
+    raised_at = convert_phone_time(request.raised_at or request.resolved_at, request.sent_at)
     alert = tracking.find_open_event(PanicAlert, user)
     if alert is None:
         alert = PanicAlert(
