@@ -21,8 +21,7 @@ def notify_operator(booking: Booking, title: str) -> None:
 
 def notify_user(user_id: UUID, role: str, booking: Booking, title: str) -> None:
     """Refresh the open apps of both sides, and send a push notification to `user_id`."""
-    for resource in ("bookings", "tours"):
-        publish_resource_change([booking.user_id, booking.tour.operator_id], resource)
+    publish_resource_change([booking.user_id, booking.tour.operator_id], "bookings", "tours")
     party = "1 person" if booking.party_size == 1 else f"{booking.party_size} people"
     body = f"{booking.tour.title}, {booking.date:%a} {booking.date.day} {booking.date:%b}, {party}"
     data = {"type": "booking", "bookingId": str(booking.id), "role": role}
