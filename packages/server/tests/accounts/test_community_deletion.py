@@ -1,22 +1,11 @@
 """What account deletion does to drivers, reviews, tours, bookings and quiz results."""
 
-from sqlalchemy import text
-
 from tests.factories.accounts import UserFactory
 from tests.factories.drivers import DriverProfileFactory, DriverReviewFactory
 from tests.factories.photos import encode_image, upload_photo
 from tests.factories.quiz import QuizResultFactory
 from tests.factories.tours import BookingFactory
-from waykeep.core.database import db
-
-
-def find_tables_containing(*values):
-    return [
-        table.name
-        for table in db.metadata.sorted_tables
-        for row_text in db.session.scalars(text(f"SELECT entry::text FROM {table.name} entry"))
-        if any(value in row_text for value in values)
-    ]
+from tests.table_search import find_tables_containing
 
 
 def test_no_table_holds_the_users_data(client):
