@@ -2,12 +2,13 @@ import {
   QueryObserver,
   type QueryClient,
   type QueryKey,
+  type QueryObserverResult,
 } from '@tanstack/query-core';
 import type { Unsubscribe } from '../emitter';
 
 /**
  * Keeps a query active outside React, so that change events and reconnections
- * refetch it, and reports each new result.
+ * refetch it, and reports the cached result, if any, and each new one.
  */
 export function watchQuery<Data>(
   queryClient: QueryClient,
@@ -16,7 +17,7 @@ export function watchQuery<Data>(
 ): Unsubscribe {
   let lastUpdateMs = 0;
   let lastData: Data | undefined;
-  return new QueryObserver(queryClient, query).subscribe(result => {
+  function handleResult(result: QueryObserverResult<Data>): void {
     if (!result.isSuccess) return;
     if (result.data === lastData && result.dataUpdatedAt === lastUpdateMs) {
       return;
@@ -24,5 +25,11 @@ export function watchQuery<Data>(
     lastData = result.data;
     lastUpdateMs = result.dataUpdatedAt;
     onData(result.data);
-  });
+  }
+
+  const observer = new QueryObserver(queryClient, query);
+  const unsubscribe = observer.subscribe(handleResult);
+  // An observer reports only changes, and another store may have fetched first.
+  handleResult(observer.getCurrentResult());
+  return unsubscribe;
 }
