@@ -29,7 +29,7 @@ export function toApiError(
   const { status, data } = error.response;
   return new ApiError(
     status,
-    data?.code ?? 'server_error',
+    data?.code ?? 'proxy_error',
     data?.message ?? error.message,
     data?.fields
   );

@@ -112,15 +112,6 @@ export class OfflineQueue {
     void this.addWrite(this.buildWrite(request, userId));
   }
 
-  /** Removes writes of the signed-in account. A request in flight still arrives. */
-  async removeWrites(predicate: WritePredicate): Promise<void> {
-    const savePromise = this.saveWrites(
-      write => this.isOwnWrite(write) && predicate(write)
-    );
-    this.sendNextWrite();
-    await savePromise;
-  }
-
   /** For a voluntary sign-out or an account deletion, before or after it. */
   async discardAccountWrites(userId: string): Promise<void> {
     await this.saveWrites(write => write.userId === userId);

@@ -31,8 +31,7 @@ export const storedQueueSchema = z.object({
     .transform(writes => writes.filter(write => write !== null)),
 });
 
-const EVENT_START_URL_PATTERN =
-  /^\/(panic-alerts|share-sessions|trips\/[^/]+\/start)(\?|$)/;
+const EVENT_START_URL_PATTERN = /^\/(panic-alerts|trips\/[^/]+\/start)(\?|$)/;
 const SAFETY_RETRY_STATUSES = [401, 408, 429];
 // Short enough that a write leaves within 30 s of an unnoticed reconnection.
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -43,13 +42,13 @@ export function isRefusal(
   error: unknown
 ): error is ApiError {
   if (!(error instanceof ApiError) || error.isTransient) return false;
-  return (
-    write.lane === 'community' ||
-    !SAFETY_RETRY_STATUSES.some(status => status === error.status)
-  );
+  if (write.lane === 'community') return true;
+  // A proxy can answer 403 or 404 while the server behind it restarts.
+  if (error.code === 'proxy_error') return false;
+  return !SAFETY_RETRY_STATUSES.some(status => status === error.status);
 }
 
-/** Whether the write starts a panic alert, a trip or a share. */
+/** Whether the write starts a panic alert or a trip. A share is never queued. */
 export function startsEvent({ url }: QueuedWrite): boolean {
   return EVENT_START_URL_PATTERN.test(url);
 }
