@@ -33,6 +33,25 @@ describe('session', () => {
     expect(services.session.store.getState().status).toBe('signedIn');
   });
 
+  test('stays locked in the background while the keychain is unreadable', async () => {
+    const device = restartDevice((await launchServices()).device);
+    device.keychain.isLocked = true;
+    device.appLifecycle.isForeground.set(false);
+
+    const { services } = await launchServices({ device, isSignedIn: false });
+
+    expect(services.session.store.getState().status).toBe('locked');
+  });
+
+  test('offers sign-in when the keychain is unreadable in the foreground', async () => {
+    const device = restartDevice((await launchServices()).device);
+    device.keychain.isLocked = true;
+
+    const { services } = await launchServices({ device, isSignedIn: false });
+
+    expect(services.session.store.getState().status).toBe('signedOut');
+  });
+
   test('ignores a token that outlived an uninstall', async () => {
     const device = createFakeDevice();
     await device.keychain.writeToken('token-of-the-previous-install');
@@ -44,13 +63,25 @@ describe('session', () => {
 
   test('is not ended by a late 401 for an earlier token', async () => {
     const { services, server } = await launchServices();
-    server.failRoute('GET', '/trips', new FakeHttpError(401, 'unauthorized'));
-    const request = services.http.get('/trips').catch(() => {});
+    server.failRoute('GET', '/tours', new FakeHttpError(401, 'unauthorized'));
+    const request = services.http.get('/tours').catch(() => {});
     services.session.store.setState({ token: 'newer-token' });
 
     await request;
 
     expect(services.session.getToken()).toBe('newer-token');
+  });
+
+  test("cancels the account's open dialog when it ends", async () => {
+    const { feedback, session } = (await launchServices()).services;
+    const confirmation = feedback.askConfirmation({
+      title: 'Delete Nina?',
+      confirmLabel: 'Delete',
+    });
+
+    await session.endSession({ wasRevoked: true });
+
+    expect(await confirmation).toBe(false);
   });
 
   test("sends the phone's time zone to the server", async () => {

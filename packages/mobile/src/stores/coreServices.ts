@@ -72,6 +72,7 @@ export async function loadCoreServices(dependencies: AppDependencies) {
       stopWatchingUser();
       realtime.setToken(null);
       homeSheet.resetSheet();
+      feedback.cancelDialog();
       queryClient.clear();
     };
   });

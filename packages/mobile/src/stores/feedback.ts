@@ -58,9 +58,13 @@ export function createFeedback() {
     setTimeout(() => dismissToast(toast), TOAST_DURATION_MS[tone]);
   }
 
+  function cancelDialog(): void {
+    store.getState().dialog?.onClose(null);
+  }
+
   /** Resolves with the chosen option's value, or null if the user cancels. */
   function showDialog<Value>(dialog: Dialog<Value>): Promise<Value | null> {
-    store.getState().dialog?.onClose(null);
+    cancelDialog();
     return new Promise(resolve => {
       function onClose(value: unknown) {
         store.setState({ dialog: null });
@@ -83,5 +87,12 @@ export function createFeedback() {
     return value === true;
   }
 
-  return { store, showToast, dismissToast, showDialog, askConfirmation };
+  return {
+    store,
+    showToast,
+    dismissToast,
+    showDialog,
+    cancelDialog,
+    askConfirmation,
+  };
 }

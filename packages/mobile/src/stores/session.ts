@@ -39,11 +39,14 @@ export async function loadSession({ keychain, storage, appLifecycle }: Device) {
   );
   const store = createStore<SessionState>(() => ({ status: 'locked' }));
 
-  async function restoreSession(): Promise<void> {
+  async function restoreSession({ isForeground = false } = {}): Promise<void> {
     // The iOS keychain outlives an uninstall; the stored user does not.
     const { user } = userStore.getState();
     const token = user && (await keychain.readToken().catch(() => undefined));
-    if (token === undefined) return;
+    if (user !== userStore.getState().user) return;
+    // In the foreground the phone is unlocked, so the token may never be
+    // readable. Signing in replaces it.
+    if (token === undefined && !isForeground) return;
     store.setState(
       user && token
         ? { status: 'signedIn', token, user }
@@ -97,8 +100,8 @@ export async function loadSession({ keychain, storage, appLifecycle }: Device) {
 
   await restoreSession();
   appLifecycle.watchForeground(isForeground => {
-    if (isForeground && store.getState().status === 'locked') {
-      void restoreSession();
+    if (isForeground && !getUser() && userStore.getState().user) {
+      void restoreSession({ isForeground });
     }
   });
 
