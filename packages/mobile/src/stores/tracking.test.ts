@@ -180,6 +180,22 @@ test('a refused background start is retried in the foreground', async () => {
   expect(device.backgroundTask.description.get()).toMatch(/trip/);
 });
 
+test('a refusal that arrives after the return to the foreground is retried', async () => {
+  const { device, services } = await launchTracking();
+  device.appLifecycle.isForeground.set(false);
+  jest
+    .spyOn(device.backgroundTask, 'startTask')
+    .mockReturnValueOnce(
+      new Promise((_, reject) => setTimeout(reject, 1000, new Error('refused')))
+    );
+  services.tracking.setDemand('trip', true);
+
+  device.appLifecycle.isForeground.set(true);
+  await advanceTime(1000);
+
+  expect(device.backgroundTask.description.get()).toMatch(/trip/);
+});
+
 test('the background task waits for the location permission', async () => {
   const { device, services } = await launchTracking();
   device.permissions.setStatus('location', 'requestable');

@@ -52,7 +52,7 @@ export async function loadTracking(core: CoreServices) {
 
   function updateBackgroundTask(): void {
     const { demands } = store.getState();
-    const { permissions } = systemStatus.store.getState();
+    const { isForeground, permissions } = systemStatus.store.getState();
     const source = SOURCES.find(candidate => demands[candidate]);
     const description =
       source && permissions.location === 'granted'
@@ -69,6 +69,9 @@ export async function loadTracking(core: CoreServices) {
     // The next status change, such as the return to the foreground, retries it.
     device.backgroundTask.startTask(description).catch(() => {
       wasTaskRefused = true;
+      const hasEnteredForeground =
+        !isForeground && systemStatus.store.getState().isForeground;
+      if (hasEnteredForeground) updateBackgroundTask();
     });
   }
 
