@@ -279,6 +279,19 @@ test('a revoked sign-in during the countdown keeps the SOS', async () => {
   expect(app.getRaiseBodies()).toHaveLength(1);
 });
 
+test('an SOS kept from a revoked countdown carries the last fix', async () => {
+  const app = await launchPanic();
+  app.device.locationProvider.emitFix({ lat: 43.7, lng: 7.4 });
+  app.panic.startCountdown();
+  const { session } = app.services;
+
+  await session.endSession({ wasRevoked: true });
+  await session.startSession({ token: FAKE_TOKEN, user: buildUser() });
+  await advanceTime(0);
+
+  expect(app.getRaiseBodies()).toMatchObject([{ lat: 43.7, lng: 7.4 }]);
+});
+
 test('the next account does not see the alert', async () => {
   const app = await launchPanic();
   await app.raiseAlert();

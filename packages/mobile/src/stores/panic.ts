@@ -2,6 +2,7 @@
 // offline queue and the server's alert, so it never says more than is true.
 
 import { createStore } from 'zustand/vanilla';
+import type { LocationFix } from '../domain/locationFix';
 import {
   COUNTDOWN_DURATION_MS,
   getPanicPhase,
@@ -42,6 +43,8 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
     countdownEndsAtMs: null,
   }));
   let wasRefused = false;
+  // A sign-out clears the location store before it ends the countdown.
+  let countdownFix: LocationFix | null = null;
   let countdownTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updatePhase(): void {
@@ -68,8 +71,7 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
   }
 
   // It never waits for a fix: the last known one goes with it.
-  function buildSosWrite() {
-    const { fix } = core.location.store.getState();
+  function buildSosWrite(fix = core.location.store.getState().fix) {
     return buildRaiseWrite(fix, tracking.getBatteryPercent());
   }
 
@@ -88,6 +90,7 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
     if (store.getState().countdownEndsAtMs !== null) return;
     store.setState({ countdownEndsAtMs: Date.now() + COUNTDOWN_DURATION_MS });
     dismissEndedAlert();
+    countdownFix = core.location.store.getState().fix;
     countdownTimer = setTimeout(raiseAlert, COUNTDOWN_DURATION_MS);
     // Starts the background task now, while the system still allows it.
     tracking.setDemand('panicCountdown', true);
@@ -160,7 +163,7 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
     return () => {
       // The user did not cancel, so the SOS waits for their next sign-in.
       if (store.getState().countdownEndsAtMs !== null) {
-        offlineQueue.enqueueAccountWrite(user.id, buildSosWrite());
+        offlineQueue.enqueueAccountWrite(user.id, buildSosWrite(countdownFix));
       }
       wasRefused = false;
       cancelCountdown();
