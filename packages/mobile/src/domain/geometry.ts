@@ -35,6 +35,18 @@ export function getDistanceMeters(a: Coordinates, b: Coordinates): number {
   return ruler.distance(toPosition(a), toPosition(b));
 }
 
+export function getSegmentDistanceMeters(
+  point: Coordinates,
+  start: Coordinates,
+  end: Coordinates
+): number {
+  return createRuler(point.lat).pointToSegmentDistance(
+    toPosition(point),
+    toPosition(start),
+    toPosition(end)
+  );
+}
+
 /** Returns degrees clockwise from north, from 0 to 360. */
 export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
   const ruler = createRuler(from.lat);

@@ -4,13 +4,13 @@ import {
   createRuler,
   getBearingDifference,
   getDistanceMeters,
+  getSegmentDistanceMeters,
   toPosition,
   type Coordinates,
 } from './geometry';
 import {
   findCandidateTargets,
   getHazardKey,
-  getSegmentDistanceMeters,
   type WarningIndex,
   type WarningTarget,
 } from './hazardWarningsIndex';

@@ -4,6 +4,7 @@ import KDBush from 'kdbush';
 import {
   createRuler,
   getDistanceMeters,
+  getSegmentDistanceMeters,
   toPosition,
   type Coordinates,
 } from './geometry';
@@ -85,18 +86,6 @@ export function findCandidateTargets(
       index.tree.range(west + offset, south, east + offset, north)
     )
     .map(targetIndex => index.targets[targetIndex]);
-}
-
-export function getSegmentDistanceMeters(
-  point: Coordinates,
-  start: Coordinates,
-  end: Coordinates
-): number {
-  return createRuler(point.lat).pointToSegmentDistance(
-    toPosition(point),
-    toPosition(start),
-    toPosition(end)
-  );
 }
 
 function indexTargets(allTargets: readonly WarningTarget[]): WarningIndex {

@@ -1,6 +1,6 @@
 // When location points are uploaded, and which fixes a trail needs.
 
-import { createRuler, toPosition, type Coordinates } from './geometry';
+import { getSegmentDistanceMeters, type Coordinates } from './geometry';
 import { toKmh, type LocationFix } from './locationFix';
 
 export const PANIC_UPLOAD_INTERVAL_MS = 15_000;
@@ -25,18 +25,6 @@ export function getUploadIntervalMs(
   return toKmh(fix.speedMetersPerSecond ?? 0) > FAST_TRIP_SPEED_KMH
     ? FAST_TRIP_UPLOAD_INTERVAL_MS
     : TRIP_UPLOAD_INTERVAL_MS;
-}
-
-function getSegmentDistanceMeters(
-  point: Coordinates,
-  start: Coordinates,
-  end: Coordinates
-): number {
-  return createRuler(point.lat).pointToSegmentDistance(
-    toPosition(point),
-    toPosition(start),
-    toPosition(end)
-  );
 }
 
 /**

@@ -4,7 +4,7 @@ import type { Query } from '@tanstack/query-core';
 import { panicAlertSchema, type PanicAlert } from '../domain/panic';
 import { getActivityQuery } from '../services/api/activity';
 import {
-  fetchPanicAlert,
+  getPanicAlertQuery,
   isPanicWrite,
   isResolveWrite,
   type PanicAlertResponse,
@@ -46,8 +46,7 @@ export async function loadPanicAlertStore(core: CoreServices) {
     stopWatchingAlert?.();
     if (!id) return;
     const query = {
-      queryKey: ['panic-alerts', id],
-      queryFn: () => fetchPanicAlert(http, id),
+      ...getPanicAlertQuery(http, id),
       refetchInterval: getPollIntervalMs,
     };
     stopWatchingAlert = watchQuery(queryClient, query, storeAlert);

@@ -2,7 +2,7 @@
 
 import type { WatchSummary } from '../../domain/watch';
 import type { HttpClient } from './httpClient';
-import { fetchPanicAlert, type PanicAlertResponse } from './panic';
+import { getPanicAlertQuery, type PanicAlertResponse } from './panic';
 import {
   fetchShares,
   getShareQuery,
@@ -69,9 +69,7 @@ export function getPastEventQuery(
   kind: 'panic' | 'share',
   id: string
 ): { queryKey: string[]; queryFn: () => Promise<PastEvent> } {
-  if (kind === 'share') return getShareQuery(http, id);
-  return {
-    queryKey: ['panic-alerts', id],
-    queryFn: () => fetchPanicAlert(http, id),
-  };
+  return kind === 'share'
+    ? getShareQuery(http, id)
+    : getPanicAlertQuery(http, id);
 }

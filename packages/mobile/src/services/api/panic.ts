@@ -11,11 +11,12 @@ export type PanicAlertResponse = Schemas['PanicAlertResponse'];
 const RAISE_URL = '/panic-alerts';
 const RESOLVE_DESCRIPTION = 'Your “I’m safe” message';
 
-export async function fetchPanicAlert(
-  http: HttpClient,
-  id: string
-): Promise<PanicAlertResponse> {
-  return (await http.get(`/panic-alerts/${id}`)).data;
+export function getPanicAlertQuery(http: HttpClient, alertId: string) {
+  return {
+    queryKey: ['panic-alerts', alertId],
+    queryFn: async (): Promise<PanicAlertResponse> =>
+      (await http.get(`/panic-alerts/${alertId}`)).data,
+  };
 }
 
 export function buildRaiseWrite(
