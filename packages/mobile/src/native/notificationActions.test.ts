@@ -62,6 +62,19 @@ test('on iOS, a button press that starts the process reaches the handler', async
   );
 });
 
+test('a press reaches the handler if its notification cannot be removed', async () => {
+  const { notifeeModule, runHeadlessTask, handler } = launchApp('android');
+  notifeeModule.cancelAllNotificationsWithIds.mockRejectedValue(
+    new Error('cancellation failed')
+  );
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  void runHeadlessTask(createEvent(ACTION_PRESS, 'checkIn'));
+  await jest.runAllTimersAsync();
+
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
 test('the headless task lasts until the handler resolves', async () => {
   const { runHeadlessTask, handler } = launchApp('android');
   handler.mockReturnValue(new Promise(() => undefined));

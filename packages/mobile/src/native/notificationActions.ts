@@ -62,7 +62,9 @@ export function startNotificationActions(
 
     await handlersSubscribed;
     // Android leaves a notification in place after a press on its button.
-    await notifee.cancelDisplayedNotification(action.notificationId);
+    await notifee
+      .cancelDisplayedNotification(action.notificationId)
+      .catch(console.error);
     await Promise.all([...handlers].map(handler => handler(action)));
   }
 
