@@ -7,6 +7,8 @@ import { getDistanceMeters, type Coordinates } from './geometry';
 export const DEFAULT_GRACE_MINUTES = 10;
 /** From "Are you safe?" until the server alerts the contacts. */
 export const ANSWER_TIMEOUT_MINUTES = 5;
+/** What Extend adds where it offers no choice: in a notification or the car. */
+export const DEFAULT_EXTENSION_MINUTES = 15;
 const ARRIVAL_RADIUS_METERS = 100;
 
 const placeSchema = z.object({

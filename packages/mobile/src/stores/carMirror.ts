@@ -7,7 +7,7 @@ import {
 } from '../domain/formatting';
 import { toCoordinates } from '../domain/geometry';
 import type { GuidanceProgress } from '../domain/guidanceProgress';
-import { isEnding } from '../domain/trip';
+import { DEFAULT_EXTENSION_MINUTES, isEnding } from '../domain/trip';
 import type { Route } from '../services/api/routes';
 import type {
   CarAction,
@@ -23,8 +23,6 @@ import type { Guidance } from './guidance';
 import { getDrivingSide } from './guidanceSession';
 import type { DriveWarning } from './hazardAlerts';
 import type { Trips } from './trips';
-
-const EXTENSION_MINUTES = 15;
 
 const CAR_UNITS = {
   m: 'meters',
@@ -123,7 +121,9 @@ export function startCarMirror(
       hazardWarning,
       canCheckIn,
       extensionMinutes:
-        canCheckIn && activeTrip.phase !== 'alerted' ? EXTENSION_MINUTES : null,
+        canCheckIn && activeTrip.phase !== 'alerted'
+          ? DEFAULT_EXTENSION_MINUTES
+          : null,
     };
   }
 
@@ -133,7 +133,7 @@ export function startCarMirror(
 
   const actionHandlers: Record<CarAction, () => void> = {
     checkIn: () => void trips.checkIn(),
-    extend: () => void trips.extendTrip(EXTENSION_MINUTES),
+    extend: () => void trips.extendTrip(DEFAULT_EXTENSION_MINUTES),
     stopGuidance: guidance.stopGuidance,
   };
   device.carDisplay.subscribeToActions(action => actionHandlers[action]());

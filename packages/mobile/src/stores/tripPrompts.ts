@@ -1,7 +1,12 @@
 // Gets the traveller's attention during a trip: "Are you safe?", the offer to
 // check in on arrival, and the news that a write did not reach the server.
 
-import { isEnding, needsAnswer, type ActiveTrip } from '../domain/trip';
+import {
+  DEFAULT_EXTENSION_MINUTES,
+  isEnding,
+  needsAnswer,
+  type ActiveTrip,
+} from '../domain/trip';
 import { describeTrip } from '../domain/tripMessages';
 import { parseTripWrite, type ExtensionMinutes } from '../services/api/trips';
 import type {
@@ -18,7 +23,6 @@ interface TripAnswers {
 
 const PROMPT_ID = 'trip-prompt';
 const STATUS_ID = 'trip-status';
-const NOTIFICATION_EXTENSION_MINUTES = 15;
 
 /** With an answer that is still queued, it says that the answer is not delivered. */
 function buildPrompt(trip: ActiveTrip, nowMs: number): LocalNotification {
@@ -136,7 +140,7 @@ export function startTripPrompts(
     }
     await (actionId === 'checkIn'
       ? checkIn()
-      : extendTrip(NOTIFICATION_EXTENSION_MINUTES));
+      : extendTrip(DEFAULT_EXTENSION_MINUTES));
     // No screen is open to show the result.
     const { activeTrip } = store.getState();
     await (activeTrip
