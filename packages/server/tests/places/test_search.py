@@ -125,3 +125,13 @@ def test_result_has_no_distance_without_a_position(user_client, extract, tmp_pat
 
 def test_search_without_a_region_is_an_error(user_client):
     assert user_client.get("/api/places?query=casino&lat=1&lng=1").json["code"] == "no_region"
+
+
+@pytest.mark.parametrize(("distance_meters", "expected_count"), [(100, 1), (300, 2)])
+def test_places_of_one_name_are_listed_once_only_when_close(
+    search_names, extract, distance_meters, expected_count
+):
+    extract.add_node((10, 10), amenity="cafe", name="Casino")
+    extract.add_node((10 + distance_meters, 10), amenity="casino", name="Casino")
+
+    assert search_names("casino") == ["Casino"] * expected_count

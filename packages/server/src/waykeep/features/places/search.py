@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import Row, text
 
 from waykeep.core.database import db
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
 from waykeep.features.places.models import PlaceCategory
 from waykeep.features.places.schemas import PlaceResponse, PlaceSearchQuery
@@ -25,6 +26,7 @@ MAX_RESULT_COUNT = 15
 MAX_TERM_COUNT = 10
 # People type "du", "of" or "the" where the mapped name has none.
 MAX_CONNECTING_WORD_LENGTH = 3
+DUPLICATE_RADIUS_METERS = 150
 # Only abbreviations that are not a prefix of their word need an entry.
 ABBREVIATIONS = {
     "bd": {"boulevard"},
@@ -88,8 +90,21 @@ def find_places(words: Sequence[str], origin: Coordinates) -> list[Row[Any]]:
         if rows := fetch_best_matches(terms, origin):
             if len(words) == 1 and rank_place(rows[0], terms) is MatchRank.WORDS_OF_NAME:
                 rows = prepend_misspelt_locality(words[0], origin, rows)
-            return rows[:MAX_RESULT_COUNT]
+            return remove_duplicates(rows)[:MAX_RESULT_COUNT]
     return []
+
+
+def remove_duplicates(rows: list[Row[Any]]) -> list[Row[Any]]:
+    """Keep the first of nearby places with one name, such as a square and its bus stops."""
+    unique_rows: list[Row[Any]] = []
+    for row in rows:
+        if not any(
+            other.name == row.name
+            and calculate_distance_meters(other, row) <= DUPLICATE_RADIUS_METERS
+            for other in unique_rows
+        ):
+            unique_rows.append(row)
+    return unique_rows
 
 
 def prepend_misspelt_locality(
