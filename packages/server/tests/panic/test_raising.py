@@ -191,3 +191,7 @@ def test_sos_after_an_expired_alert_creates_a_new_one(user_client, clock):
     clock.advance_time(hours=24)
 
     assert raise_alert(user_client)["id"] != expired_alert["id"]
+
+
+def test_request_without_a_body_raises_an_alert(user_client):
+    assert user_client.post("/api/panic-alerts").status_code == 201

@@ -15,7 +15,8 @@ class StrictJsonProvider(DefaultJSONProvider):
     """
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return super().loads(s, **kwargs) if kwargs else from_json(s)
+        # An empty body has no fields, so that an SOS without any is accepted.
+        return super().loads(s, **kwargs) if kwargs else from_json(s or "{}")
 
     def response(self, *args: Any, **kwargs: Any) -> Response:
         """Pydantic writes a route's coordinates several times as fast as the standard library."""
