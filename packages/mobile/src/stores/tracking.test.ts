@@ -224,3 +224,18 @@ test('the activity is refetched when the server has no open event', async () => 
 
   expect(server.getRequests('GET', '/activity')).toHaveLength(requestCount + 1);
 });
+
+test.each([
+  [true, ['You’ve been signed out']],
+  [false, []],
+])(
+  'a sign-out with wasRevoked=%s during a trip notifies %j',
+  async (wasRevoked, expectedTitles) => {
+    const { services, device } = await launchTracking('trip');
+
+    await services.session.endSession({ wasRevoked });
+
+    const notifications = device.notifications.shownNotifications.get();
+    expect(notifications.map(({ title }) => title)).toEqual(expectedTitles);
+  }
+);

@@ -9,6 +9,7 @@ import {
   toLocationPoint,
 } from '../services/api/locationPoints';
 import type { Schemas } from '../services/api/types';
+import type { LocalNotification } from '../services/device/output';
 import { PointUploader } from '../services/tracking/PointUploader';
 import type { CoreServices } from './coreServices';
 
@@ -32,6 +33,12 @@ const NO_DEMANDS: Record<TrackingSource, boolean> = {
   trip: false,
   share: false,
   navigation: false,
+};
+const SIGNED_OUT_NOTIFICATION: LocalNotification = {
+  id: 'signed-out',
+  channel: 'safety',
+  title: 'You’ve been signed out',
+  body: 'Your location has stopped updating. Sign in again to check in or to keep sharing.',
 };
 const BATTERY_READ_INTERVAL_MS = 60_000;
 
@@ -97,10 +104,24 @@ export async function loadTracking(core: CoreServices) {
     store.setState({ demands: { ...demands, [source]: isActive } });
   }
 
+  // With the phone in a pocket, nothing else shows that tracking has stopped.
+  function notifyIfRevoked(): void {
+    const sessionState = session.store.getState();
+    const { panic, trip, share } = store.getState().demands;
+    const wasRevoked =
+      sessionState.status === 'signedOut' && sessionState.wasRevoked;
+    if (wasRevoked && (panic || trip || share)) {
+      device.notifications
+        .showNotification(SIGNED_OUT_NOTIFICATION)
+        .catch(console.error);
+    }
+  }
+
   store.subscribe(updateBackgroundTask);
   systemStatus.store.subscribe(updateBackgroundTask);
   location.fixes.subscribe(handleFix);
   session.runWhileSignedIn(() => () => {
+    notifyIfRevoked();
     uploader.discardPoints();
     store.setState({ demands: NO_DEMANDS });
   });

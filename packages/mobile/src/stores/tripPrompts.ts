@@ -15,6 +15,7 @@ import type {
 } from '../services/device/output';
 import type { ActiveTripState } from './activeTrip';
 import type { CoreServices } from './coreServices';
+import type { Tracking } from './tracking';
 
 interface TripAnswers {
   checkIn: () => Promise<void>;
@@ -53,6 +54,7 @@ function getMessageKind(trip: ActiveTrip | null) {
 
 export function startTripPrompts(
   core: CoreServices,
+  tracking: Tracking,
   store: ActiveTripState['store'],
   { checkIn, extendTrip }: TripAnswers
 ): void {
@@ -78,7 +80,9 @@ export function startTripPrompts(
     const prompt = buildPrompt(trip, Date.now());
     notifications.showNotification(prompt).catch(console.error);
     device.vibration.vibrate('alarm');
-    if (core.settingsStore.getState().isVoiceOn) {
+    // Someone who has raised an SOS may be hiding.
+    const isInPanic = tracking.store.getState().demands.panic;
+    if (core.settingsStore.getState().isVoiceOn && !isInPanic) {
       core.voiceQueue.announce('warning', prompt.title);
     }
     showTripControls();

@@ -146,6 +146,16 @@ describe('“Are you safe?”', () => {
     expect(getTitles(device)).toEqual(['Are you safe?']);
   });
 
+  test('is not spoken during an SOS', async () => {
+    const { services, device } = await launchOnTrip();
+    await setOnline(device, false);
+    services.panic.raiseAlert();
+
+    await advanceMinutes(20);
+
+    expect(device.speech.spokenTexts.get()).not.toContain('Are you safe?');
+  });
+
   test('is scheduled with the system, which shows it without the app', async () => {
     const { services, device } = await launchServices();
     const schedule = jest.spyOn(device.notifications, 'scheduleNotification');

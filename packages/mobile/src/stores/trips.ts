@@ -169,7 +169,7 @@ export async function loadTrips(
     const confirmation = action && getConfirmation(action, response as Trip);
     if (confirmation) feedback.showToast('success', confirmation);
   });
-  startTripPrompts(core, store, { checkIn, extendTrip });
+  startTripPrompts(core, tracking, store, { checkIn, extendTrip });
   startDepartureReminders(core, plannedTripStore, startPlannedTrip);
 
   return {
