@@ -3,6 +3,7 @@
 import { formatCount } from './formatting';
 
 export const MAX_STAR_COUNT = 5;
+export const MAX_DRIVER_QUERY_LENGTH = 80;
 
 export const VEHICLE_LABELS = { car: 'Car', van: 'Van', bus: 'Bus' };
 

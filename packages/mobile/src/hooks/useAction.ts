@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { getErrorMessage } from '../services/api/errorMessages';
+import { useRefetchResources } from './useRefetchResources';
 
 /**
  * A write outside a form. A failure shows a toast. It is pending until the
@@ -10,15 +11,11 @@ export function useAction<Input = void, Result = unknown>(
   performAction: (input: Input) => Promise<Result>,
   changedResources: string[] = []
 ) {
-  const { feedback, queryClient } = useServices();
+  const { feedback } = useServices();
+  const refetchResources = useRefetchResources(changedResources);
   return useMutation({
     mutationFn: (input: Input) => performAction(input),
     onError: error => feedback.showToast('warning', getErrorMessage(error)),
-    onSettled: () =>
-      Promise.all(
-        changedResources.map(resource =>
-          queryClient.invalidateQueries({ queryKey: [resource] })
-        )
-      ),
+    onSettled: refetchResources,
   });
 }

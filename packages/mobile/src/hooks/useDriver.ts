@@ -15,7 +15,9 @@ export function useOwnDriverProfile() {
 }
 
 /** Returns the absolute URL of the driver's photo. */
-export function useDriverPhotoUrl(driver: DriverSummary | null): string | null {
+export function useDriverPhotoUrl(
+  driver: Pick<DriverSummary, 'photoUrl'> | null
+): string | null {
   const { apiUrl } = useServices();
   return driver?.photoUrl ? apiUrl + driver.photoUrl : null;
 }

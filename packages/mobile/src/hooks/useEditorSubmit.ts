@@ -8,6 +8,7 @@ import { useServices } from '../context/ServicesContext';
 import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormSubmit } from './useFormSubmit';
+import { useRefetchResources } from './useRefetchResources';
 
 interface EditorOptions<Values> {
   saveValues: (values: Values) => Promise<void>;
@@ -24,16 +25,10 @@ export function useEditorSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   options: EditorOptions<Values>
 ) {
-  const { feedback, queryClient } = useServices();
+  const { feedback } = useServices();
   const closeScreen = useCloseScreen();
   const { isDirty, errors } = useFormState({ control: form.control });
-
-  const refetchResources = () =>
-    Promise.all(
-      options.changedResources.map(resource =>
-        queryClient.invalidateQueries({ queryKey: [resource] })
-      )
-    );
+  const refetchResources = useRefetchResources(options.changedResources);
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,

@@ -8,8 +8,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
-import { InlineError } from '../../components/feedback/InlineError';
 import { Notice } from '../../components/feedback/Notice';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { Screen } from '../../components/layout/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { getUnreachableReason } from '../../domain/contacts';
@@ -34,14 +34,12 @@ export function ContactEditorScreen({
       back={{ label: 'Contacts', onPress: navigation.goBack }}
       title={contact ? 'Edit contact' : 'New contact'}
       footer={
-        <>
-          <InlineError message={form.errorMessage} />
-          <Button
-            label="Save"
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
+        <SubmitFooter
+          label="Save"
+          isSubmitting={form.isSubmitting}
+          errorMessage={form.errorMessage}
+          onSubmit={form.submitForm}
+        />
       }
     >
       {unreachableReason ? (

@@ -13,13 +13,12 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatting';
+import { MAX_DRIVER_QUERY_LENGTH } from '../../domain/driver';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOwnDriverProfile } from '../../hooks/useDriver';
 import { DriverFilterChips, type ChipFilter } from './DriverFilterChips';
 import { DriverRow } from './DriverRow';
 import { useDrivers } from './useDriverQueries';
-
-const MAX_QUERY_LENGTH = 80;
 
 export function DriverListScreen() {
   const navigation = useNavigation();
@@ -42,7 +41,7 @@ export function DriverListScreen() {
         <SearchField
           label="Search by name or area"
           value={searchText}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAX_DRIVER_QUERY_LENGTH}
           onChangeText={setSearchText}
         />
         <DriverFilterChips

@@ -31,7 +31,7 @@ function renderContent(content: SheetContent, onClose: () => void) {
     case 'routePreview':
       return <RoutePreviewSheet {...content} onClose={onClose} />;
     case 'navigation':
-      return <NavigationSheet {...content} onClose={onClose} />;
+      return <NavigationSheet />;
     case 'planTrip':
       return <PlanTripSheet {...content} onClose={onClose} />;
     case 'activeTrip':

@@ -7,10 +7,10 @@ import { Column } from '../../components/layout/Column';
 import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
 import { usePalette } from '../../context/PaletteContext';
-import { useServices } from '../../context/ServicesContext';
 import { formatVehicleName } from '../../domain/driver';
 import { formatCoordinates, formatCount } from '../../domain/formatting';
 import { HAZARD_NAMES } from '../../domain/hazardText';
+import { useDriverPhotoUrl } from '../../hooks/useDriver';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { ModerationCase } from '../../services/api/moderation';
 import { radii, spacing } from '../../theme/metrics';
@@ -42,10 +42,10 @@ export function ReportedItem({
 }: {
   moderationCase: ModerationCase;
 }) {
-  const { apiUrl } = useServices();
   const backgroundColor = usePalette().fill;
   const showOnMap = useShowOnMap();
   const { hazard, driver } = moderationCase;
+  const photoUrl = useDriverPhotoUrl(driver);
   const quotation = getQuotation(moderationCase);
 
   return (
@@ -80,7 +80,7 @@ export function ReportedItem({
           leading={
             <Avatar
               name={driver.displayName}
-              photoUrl={driver.photoUrl && `${apiUrl}${driver.photoUrl}`}
+              photoUrl={photoUrl}
               size={moderationCase.targetType === 'driver' ? 72 : 40}
             />
           }

@@ -17,6 +17,7 @@ import {
   formatDistance,
 } from '../../domain/formatting';
 import { getDistanceMeters } from '../../domain/geometry';
+import { STALE_LOCATION_AGE_MS } from '../../domain/watch';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useLocationFix } from '../../hooks/useLocationFix';
 import { usePermission } from '../../hooks/usePermission';
@@ -25,7 +26,6 @@ import type { PanicStatus } from './usePanicStatus';
 
 // The address belongs to the last uploaded point; farther away it would mislead.
 const MAX_ADDRESS_DISTANCE_METERS = 100;
-const STALE_FIX_AGE_MS = 120_000;
 
 export function LocationReadout({ status }: { status: PanicStatus }) {
   const { alert, nowMs } = status;
@@ -61,7 +61,7 @@ export function LocationReadout({ status }: { status: PanicStatus }) {
       ? alert.locationDescription
       : null;
   const coordinates = formatCoordinates(fix);
-  const isStale = nowMs - fix.timestampMs > STALE_FIX_AGE_MS;
+  const isStale = nowMs - fix.timestampMs > STALE_LOCATION_AGE_MS;
   const age = `${formatAge(fix.timestampMs, nowMs)} ago`;
   const fullText = address ? `${address.name} (${coordinates})` : coordinates;
 

@@ -2,12 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/controls/Button';
-import { InlineError } from '../../components/feedback/InlineError';
 import {
   ProfileFields,
   type ProfileValues,
 } from '../../components/forms/ProfileFields';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
@@ -22,7 +21,7 @@ export function ProfileEditorScreen() {
   const form = useForm<ProfileValues>({
     defaultValues: { displayName, phone: phone ?? '' },
   });
-  const { onSubmit, isSubmitting, errorMessage } = useEditorSubmit(form, {
+  const submission = useEditorSubmit(form, {
     saveValues: updateUser,
     changedResources: [],
     confirmation: 'Your profile is saved.',
@@ -32,12 +31,7 @@ export function ProfileEditorScreen() {
     <Screen
       back={{ label: 'Settings', onPress: navigation.goBack }}
       title="Profile"
-      footer={
-        <>
-          <InlineError message={errorMessage} />
-          <Button label="Save" isLoading={isSubmitting} onPress={onSubmit} />
-        </>
-      }
+      footer={<SubmitFooter label="Save" {...submission} />}
     >
       <ProfileFields control={form.control} />
       <Section title="E-mail" footnote="You sign in with this address.">

@@ -1,12 +1,11 @@
 // The first run: asks for a name, then offers the Contacts setup.
 
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/controls/Button';
-import { InlineError } from '../../components/feedback/InlineError';
 import {
   ProfileFields,
   type ProfileValues,
 } from '../../components/forms/ProfileFields';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../context/ServicesContext';
@@ -32,14 +31,12 @@ export function WelcomeScreen() {
     <Screen
       title="Welcome"
       footer={
-        <>
-          <InlineError message={errorMessage} />
-          <Button
-            label="Continue"
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          label="Continue"
+          isSubmitting={isSubmitting}
+          errorMessage={errorMessage}
+          onSubmit={submitForm}
+        />
       }
     >
       <AppText color="textSecondary">

@@ -9,7 +9,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { ActiveTrip } from '../../domain/trip';
 import { useActiveTrip } from '../../hooks/useActiveTrip';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
-import { useTopSheetKind } from '../../hooks/useTopSheetKind';
+import { useTopSheetKind } from '../../hooks/useTopSheet';
 import { useTripMessage } from '../../hooks/useTripMessage';
 import { DepartureBanner } from './DepartureBanner';
 

@@ -10,16 +10,17 @@ import { useServices } from '../../../context/ServicesContext';
 import { isEmergency } from '../../../domain/panic';
 import type { ActiveTrip } from '../../../domain/trip';
 import { formatTimeWithDay } from '../../../domain/tripSchedule';
+import { useActiveShare } from '../../../hooks/useActiveShare';
 import { useActiveTrip } from '../../../hooks/useActiveTrip';
 import { useShowOnMap } from '../../../hooks/useShowOnMap';
 import { useTripMessage } from '../../../hooks/useTripMessage';
 import { EventRow } from './EventRow';
 
 export function OpenEventSection({ todayMs }: { todayMs: number }) {
-  const { panic, sharing } = useServices();
+  const { panic } = useServices();
   const showOnMap = useShowOnMap();
   const panicPhase = useStore(panic.store, state => state.phase);
-  const share = useStore(sharing.store, state => state.activeShare);
+  const share = useActiveShare();
   const trip = useActiveTrip();
   if (!isEmergency(panicPhase) && !trip && !share) return null;
 

@@ -1,13 +1,13 @@
 // The end of guidance. An active trip still offers its check-in.
 
 import Flag from 'lucide-react-native/icons/flag';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/controls/Button';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { FollowingCamera } from '../../../components/map/FollowingCamera';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { IconCircle } from '../../../components/text/IconCircle';
 import { useServices } from '../../../context/ServicesContext';
+import { useActiveTrip } from '../../../hooks/useActiveTrip';
 import type { NamedPlace } from '../../../stores/homeSheet';
 import { TripControls } from '../trip/TripControls';
 
@@ -15,11 +15,8 @@ const ARRIVAL_ZOOM = 16.5;
 const TITLE = 'You’ve arrived';
 
 export function ArrivalPanel({ destination }: { destination: NamedPlace }) {
-  const { guidance, trips } = useServices();
-  const hasActiveTrip = useStore(
-    trips.store,
-    state => state.activeTrip !== null
-  );
+  const { guidance } = useServices();
+  const hasActiveTrip = useActiveTrip() !== null;
   useAnnouncement(TITLE);
   return (
     <>

@@ -1,12 +1,11 @@
 // Turn-by-turn navigation. The guidance store opens and closes it.
 
 import { use } from 'react';
-import { useStore } from 'zustand';
 import { SheetActiveContext } from '../../../components/map/mapScene';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
-import { useServices } from '../../../context/ServicesContext';
-import type { SheetContent, SheetProps } from '../../../stores/homeSheet';
+import { useTopSheetContent } from '../../../hooks/useTopSheet';
+import type { SheetContent } from '../../../stores/homeSheet';
 import { DestinationPin } from '../route/DestinationPin';
 import { ArrivalPanel } from './ArrivalPanel';
 import { GuidancePanel } from './GuidancePanel';
@@ -28,16 +27,13 @@ const KINDS_WITH_BANNER: SheetContent['kind'][] = [
   'shareMovement',
 ];
 
-export function NavigationSheet(_props: SheetProps<'navigation'>) {
+export function NavigationSheet() {
   const isActive = use(SheetActiveContext);
   const { isFollowing, resumeFollowing } = useCameraFollowing();
   const session = useGuidance(state => state.session);
   const completedSession = useGuidance(state => state.completedSession);
   const routeIndex = useGuidance(state => state.routeIndex);
-  const topKind = useStore(
-    useServices().homeSheet.store,
-    ({ entries }) => entries[entries.length - 1].content.kind
-  );
+  const topKind = useTopSheetContent().kind;
   const destination = (session ?? completedSession)?.destination;
   if (!destination || !routeIndex) return null;
 

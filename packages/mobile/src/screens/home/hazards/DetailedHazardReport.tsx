@@ -17,7 +17,7 @@ import { HazardTypeTiles } from './HazardTypeTiles';
 import { ReportLocationRow } from './ReportLocationRow';
 import { SelectedHazardPin } from './SelectedHazardPin';
 import { useHazardReport } from './useHazardReport';
-import { useIsAtWheel } from './useIsAtWheel';
+import { useIsOperatingVehicle } from './useIsOperatingVehicle';
 
 interface DetailedHazardReportProps {
   userPosition: Coordinates | null;
@@ -32,7 +32,7 @@ export function DetailedHazardReport({
 }: DetailedHazardReportProps) {
   const reportHazard = useHazardReport();
   const confirmDiscard = useDiscardConfirmation();
-  const isAtWheel = useIsAtWheel();
+  const isOperatingVehicle = useIsOperatingVehicle();
   const [chosenCoordinates, setChosenCoordinates] =
     useState(initialCoordinates);
   const coordinates = chosenCoordinates ?? userPosition;
@@ -84,7 +84,7 @@ export function DetailedHazardReport({
           isChosen={chosenCoordinates !== undefined}
           onChange={setChosenCoordinates}
         />
-        {isAtWheel ? (
+        {isOperatingVehicle ? (
           <Notice icon={CarFront} title="Add a note when you’ve stopped" />
         ) : (
           <FormTextField

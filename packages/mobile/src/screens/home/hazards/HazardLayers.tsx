@@ -2,12 +2,12 @@
 
 import type { Feature, Point } from 'geojson';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { MapLayers } from '../../../components/map/MapLayers';
 import { useMapScene } from '../../../components/map/mapScene';
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { useMapPalette, usePalette } from '../../../context/PaletteContext';
 import { useServices } from '../../../context/ServicesContext';
+import { useTopSheetContent } from '../../../hooks/useTopSheet';
 import { toCoordinates } from '../../../domain/geometry';
 import type { SheetContent } from '../../../stores/homeSheet';
 import {
@@ -28,10 +28,7 @@ export function HazardLayers() {
   const camera = useMapCamera();
   const colors = useMapPalette();
   const { danger } = usePalette();
-  const topContent = useStore(
-    homeSheet.store,
-    ({ entries }) => entries[entries.length - 1].content
-  );
+  const topContent = useTopSheetContent();
   const { hotspots } = useHazardCache();
   const hazardData = useHazardFeatures(
     topContent.kind === 'hazard' ? topContent.hazardId : undefined

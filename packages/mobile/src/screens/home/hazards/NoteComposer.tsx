@@ -14,13 +14,13 @@ import { useAction } from '../../../hooks/useAction';
 import { fieldLimits } from '../../../services/api/generated/fieldLimits';
 import { buildNoteWrite } from '../../../services/api/hazards';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
-import { useIsAtWheel } from './useIsAtWheel';
+import { useIsOperatingVehicle } from './useIsOperatingVehicle';
 
 const { maxLength } = fieldLimits.HazardNoteRequest.text;
 
 export function NoteComposer({ hazardId }: { hazardId: string }) {
   const { drive, offlineQueue } = useServices();
-  const isAtWheel = useIsAtWheel();
+  const isOperatingVehicle = useIsOperatingVehicle();
   const draft = useStore(
     drive.noteDraftStore,
     drafts => drafts[hazardId] ?? ''
@@ -39,7 +39,7 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
     sendNote(draft.trim());
   }
 
-  if (isAtWheel) {
+  if (isOperatingVehicle) {
     return <Notice icon={CarFront} title="Add a note when you’ve stopped" />;
   }
   return (

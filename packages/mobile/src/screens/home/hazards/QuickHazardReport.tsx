@@ -8,7 +8,7 @@ import type { HazardType } from '../../../domain/hazardCache';
 import { useAction } from '../../../hooks/useAction';
 import { HazardTypeTiles } from './HazardTypeTiles';
 import { useHazardReport } from './useHazardReport';
-import { useIsAtWheel } from './useIsAtWheel';
+import { useIsOperatingVehicle } from './useIsOperatingVehicle';
 
 interface QuickHazardReportProps {
   coordinates: Coordinates | null;
@@ -24,15 +24,15 @@ export function QuickHazardReport({
   onAddDetails,
   onClose,
 }: QuickHazardReportProps) {
-  const isAtWheel = useIsAtWheel();
+  const isOperatingVehicle = useIsOperatingVehicle();
   const { mutate: reportHazard } = useAction(useHazardReport());
   const handleTimeout = useEffectEvent(onClose);
 
   useEffect(() => {
-    if (!isAtWheel) return;
+    if (!isOperatingVehicle) return;
     const timer = setTimeout(() => handleTimeout(), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isAtWheel]);
+  }, [isOperatingVehicle]);
 
   function handleSelect(type: HazardType) {
     if (!coordinates) return;
@@ -47,7 +47,7 @@ export function QuickHazardReport({
       onClose={onClose}
     >
       <HazardTypeTiles isDisabled={!coordinates} onSelect={handleSelect} />
-      {!isAtWheel && (
+      {!isOperatingVehicle && (
         <Button
           label="Add a note or choose the place"
           variant="plain"

@@ -6,6 +6,7 @@ import {
 import { useServices } from '../../../context/ServicesContext';
 import { formatCoordinates } from '../../../domain/formatting';
 import type { SheetContent } from '../../../stores/homeSheet';
+import { UNNAMED_POINT_NAME } from '../places/PointPickerSheet';
 
 /** Offers directions and a hazard report for a long-pressed point. */
 export function useLongPressMenu(): void {
@@ -16,7 +17,7 @@ export function useLongPressMenu(): void {
   useEffect(() => {
     if (!isActive) return;
     return longPresses.subscribe(async coordinates => {
-      const destination = { ...coordinates, name: 'Point on the map' };
+      const destination = { ...coordinates, name: UNNAMED_POINT_NAME };
       const content = await feedback.showDialog<SheetContent>({
         title: destination.name,
         message: formatCoordinates(coordinates),

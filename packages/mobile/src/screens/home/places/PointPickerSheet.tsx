@@ -17,7 +17,7 @@ import { hasErrorCode } from '../../../services/api/ApiError';
 import type { SheetProps } from '../../../stores/homeSheet';
 import { usePickedPoint } from './usePickedPoint';
 
-const UNNAMED_POINT_NAME = 'Point on the map';
+export const UNNAMED_POINT_NAME = 'Point on the map';
 
 export function PointPickerSheet({
   title,

@@ -1,21 +1,17 @@
 // Share movement: the form that starts a share, and then the share itself.
 
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useStore } from 'zustand';
 import { IconButton } from '../../../components/controls/IconButton';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
-import { useServices } from '../../../context/ServicesContext';
+import { useActiveShare } from '../../../hooks/useActiveShare';
 import type { SheetProps } from '../../../stores/homeSheet';
 import { UserCamera } from '../UserCamera';
 import { ActiveSharePanel } from './ActiveSharePanel';
 import { ShareSetupPanel } from './ShareSetupPanel';
 
 export function ShareMovementSheet({ onClose }: SheetProps<'shareMovement'>) {
-  const share = useStore(
-    useServices().sharing.store,
-    state => state.activeShare
-  );
+  const share = useActiveShare();
   const { isFollowing, resumeFollowing } = useCameraFollowing();
   return (
     <>

@@ -2,18 +2,15 @@
 
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner } from '../../../components/feedback/Banner';
 import { useServices } from '../../../context/ServicesContext';
-import { useTopSheetKind } from '../../../hooks/useTopSheetKind';
+import { useActiveShare } from '../../../hooks/useActiveShare';
+import { useTopSheetKind } from '../../../hooks/useTopSheet';
 import type { ActiveShare } from '../../../stores/sharing';
 import { useShareStatus } from './useShareStatus';
 
 export function ShareStatusChip() {
-  const share = useStore(
-    useServices().sharing.store,
-    state => state.activeShare
-  );
+  const share = useActiveShare();
   const sheetKind = useTopSheetKind();
   if (!share || sheetKind === null || sheetKind === 'shareMovement')
     return null;

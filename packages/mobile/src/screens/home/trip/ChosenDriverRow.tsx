@@ -1,10 +1,8 @@
 // The driver whom the trip will name, also while their details are unavailable.
 
-import { useQuery } from '@tanstack/react-query';
 import { ListRow } from '../../../components/controls/ListRow';
 import { TripDriverRow } from '../../../components/safety/TripDriverRow';
-import { useServices } from '../../../context/ServicesContext';
-import { getDriverQuery } from '../../../services/api/drivers';
+import { useDriver } from '../../../hooks/useDriver';
 
 interface ChosenDriverRowProps {
   driverId: string;
@@ -12,9 +10,7 @@ interface ChosenDriverRowProps {
 }
 
 export function ChosenDriverRow({ driverId, onPress }: ChosenDriverRowProps) {
-  const { data, isError } = useQuery(
-    getDriverQuery(useServices().http, driverId)
-  );
+  const { data, isError } = useDriver(driverId);
   if (data) return <TripDriverRow driver={data} onPress={onPress} />;
   return (
     <ListRow

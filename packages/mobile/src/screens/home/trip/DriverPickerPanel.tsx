@@ -13,6 +13,7 @@ import { describeDriverVehicle } from '../../../components/safety/TripDriverRow'
 import { AppText } from '../../../components/text/AppText';
 import { Avatar } from '../../../components/text/Avatar';
 import { useServices } from '../../../context/ServicesContext';
+import { MAX_DRIVER_QUERY_LENGTH } from '../../../domain/driver';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { fetchDrivers } from '../../../services/api/drivers';
 
@@ -50,6 +51,7 @@ export function DriverPickerPanel({
         <SearchField
           label="Search drivers"
           value={searchText}
+          maxLength={MAX_DRIVER_QUERY_LENGTH}
           onChangeText={setSearchText}
         />
       }

@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../../services/api/errorMessages';
 import { tripErrorMessages } from '../../../services/api/errorMessages/trips';
 import type { TripForm } from './useTripForm';
 
-function findProblem(
+function findValidationError(
   { origin }: TripForm,
   { departAt, arriveAt }: TripSchedule
 ): string | undefined {
@@ -84,15 +84,18 @@ export function useTripSubmit(
     mutation.reset();
     if (!(await ensurePermissions())) return;
     setHasTriedSubmit(true);
-    if (findProblem(form, form.getSchedule(new Date()))) return;
+    if (findValidationError(form, form.getSchedule(new Date()))) return;
     if (await confirmContacts()) mutation.mutate(form.getSchedule(new Date()));
   }
 
-  const problem = hasTriedSubmit ? findProblem(form, form.schedule) : undefined;
+  const validationError = hasTriedSubmit
+    ? findValidationError(form, form.schedule)
+    : undefined;
   return {
     submitTrip,
     isSubmitting: mutation.isPending,
     errorMessage:
-      problem ?? (mutation.error ? getErrorMessage(mutation.error) : undefined),
+      validationError ??
+      (mutation.error ? getErrorMessage(mutation.error) : undefined),
   };
 }
