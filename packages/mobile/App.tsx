@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DeviceContext } from './src/context/DeviceContext';
 import { PaletteProvider } from './src/context/PaletteProvider';
 import { ServicesContext } from './src/context/ServicesContext';
+import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { FeedbackLayout } from './src/navigation/FeedbackLayout';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/stores/createAppServices';
@@ -30,7 +31,9 @@ export function App({
             <device.SafeAreaProvider>
               <PaletteProvider>
                 <FeedbackLayout>
-                  <RootNavigator />
+                  <CrashBoundary>
+                    <RootNavigator />
+                  </CrashBoundary>
                 </FeedbackLayout>
               </PaletteProvider>
             </device.SafeAreaProvider>
