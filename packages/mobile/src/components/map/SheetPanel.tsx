@@ -115,17 +115,19 @@ function ActiveSheetPanel({
         {title ? (
           <Row gap="m">
             {leading}
-            <Column isFlexible>
-              <AppText role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="detail" color="textSecondary">
-                  {subtitle}
+            <Row justify="space-between" wraps style={styles.titleRow}>
+              <Column style={styles.title}>
+                <AppText role="heading" variant="title" numberOfLines={2}>
+                  {title}
                 </AppText>
-              ) : null}
-            </Column>
-            {trailing}
+                {subtitle ? (
+                  <AppText variant="detail" color="textSecondary">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </Column>
+              {trailing}
+            </Row>
             {onClose && (
               <View style={styles.closeButton}>
                 <IconButton
@@ -166,6 +168,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
+  titleRow: { flex: 1 },
+  title: { maxWidth: '100%' },
   closeButton: { margin: -6 },
   body: {
     gap: spacing.m,
