@@ -29,7 +29,9 @@ test('the queue and the record of decisions', async ({ openPhone }) => {
   }
   const page = await openPhone(moderator);
   await openQueue(page);
-  await expect(page.getByText('Driver profile', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('Driver profile', { exact: true }).first()
+  ).toBeVisible();
   await captureScreen(page, 'moderation-queue');
 
   await page.getByRole('button', { name: 'Keep' }).first().click();

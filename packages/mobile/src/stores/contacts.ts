@@ -13,8 +13,6 @@ import { watchQuery } from '../services/api/watchQuery';
 import { loadAccountStore } from './accountStore';
 import type { CoreServices } from './coreServices';
 
-export type Contacts = Awaited<ReturnType<typeof loadContacts>>;
-
 export async function loadContacts(core: CoreServices) {
   const { http, queryClient, session } = core;
   const store = await loadAccountStore(

@@ -29,8 +29,6 @@ interface Confirmation extends Omit<Dialog<never>, 'options'> {
   isDestructive?: boolean;
 }
 
-export type Feedback = ReturnType<typeof createFeedback>;
-
 const TOAST_DURATION_MS = { success: 3500, neutral: 5000, warning: 8000 };
 
 export function createFeedback() {

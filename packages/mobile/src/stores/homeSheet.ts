@@ -54,8 +54,6 @@ export interface SheetEntry {
   content: SheetContent;
 }
 
-export type HomeSheet = ReturnType<typeof createHomeSheet>;
-
 const MENU_ENTRY: SheetEntry = { key: 0, content: { kind: 'menu' } };
 
 export function createHomeSheet() {

@@ -17,8 +17,6 @@ export interface LocationState {
   error: LocationError | null;
 }
 
-export type Location = Awaited<ReturnType<typeof loadLocation>>;
-
 const SAVE_INTERVAL_MS = 30_000;
 
 const storedFixSchema = z.object({

@@ -23,8 +23,6 @@ import { loadPanicAlertStore } from './panicAlert';
 import { DEFAULT_EMERGENCY_NUMBER } from './region';
 import type { Tracking } from './tracking';
 
-export type Panic = Awaited<ReturnType<typeof loadPanic>>;
-
 export interface PanicState {
   phase: PanicPhase;
   alert: PanicAlert | null;

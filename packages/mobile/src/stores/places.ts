@@ -15,8 +15,6 @@ const recentPlaceSchema = z.object({
 
 export type RecentPlace = z.infer<typeof recentPlaceSchema>;
 
-export type Places = Awaited<ReturnType<typeof loadPlaces>>;
-
 export async function loadPlaces(core: CoreServices) {
   const store = await loadAccountStore(
     core,

@@ -19,8 +19,6 @@ import { loadAccountStore } from './accountStore';
 import type { CoreServices } from './coreServices';
 import type { Tracking } from './tracking';
 
-export type Sharing = Awaited<ReturnType<typeof loadSharing>>;
-
 const activeShareSchema = z.object({
   id: z.string(),
   startedAt: z.string(),

@@ -6,8 +6,6 @@ import { refetchQueries } from '../api/refetchQueries';
 import { Emitter, type Unsubscribe } from '../emitter';
 import type { EventSocket } from './eventSocket';
 
-export type Realtime = ReturnType<typeof createRealtime>;
-
 export function createRealtime(socket: EventSocket, queryClient: QueryClient) {
   const events = new Emitter<{ name: string; payload: unknown }>();
   let disconnect: Unsubscribe | undefined;
