@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { expect, pressButton } from './fixtures';
 
 export async function searchPlace(page: Page, text: string): Promise<void> {
+  await expect(page.getByLabel('Your position')).toBeVisible();
   await pressButton(page, 'Where to?');
   await page.getByRole('textbox', { name: 'Where to?' }).fill(text);
 }

@@ -35,7 +35,8 @@ export function getSheetDetents(
   { layoutHeight, topInset, collapsedHeight, contentHeight }: SheetMeasurements
 ): MapSceneState['sheetDetents'] {
   const halfHeight = Math.round(layoutHeight * HALF_HEIGHT_RATIO);
-  const fullHeight = layoutHeight - topInset;
+  // After a resize the library ignores a detent at the very top, position 0.
+  const fullHeight = layoutHeight - topInset - 1;
   if (size === 'half' || size === 'full') {
     return {
       heights: [collapsedHeight, halfHeight, fullHeight],
