@@ -23,6 +23,9 @@ const VARIANTS = {
 
 const HEIGHTS = { small: MIN_TOUCH_SIZE, regular: 50, large: 58 };
 
+// At a larger scale, a word such as "Directions" is wider than half a screen.
+const SHARED_ROW_FONT_SCALE = 1.4;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -79,6 +82,7 @@ export function Button({
         weight="semiBold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isFlexible ? SHARED_ROW_FONT_SCALE : 2}
         style={size === 'large' && styles.largeLabel}
       >
         {label}
