@@ -1,8 +1,11 @@
 import { defineConfig } from 'vite';
 
+// MapLibre's BigInt literals cannot be lowered: a browser without them shows no map.
+const checks = { toleratedTransform: false };
+
 export default defineConfig({
   base: '/static/viewer/',
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions: { checks } },
   build: {
     outDir: '../server/src/waykeep/static/viewer',
     emptyOutDir: true,
@@ -11,6 +14,7 @@ export default defineConfig({
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
       input: 'src/main.ts',
+      checks,
       output: { entryFileNames: 'main.js' },
     },
   },
