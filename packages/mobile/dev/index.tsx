@@ -22,6 +22,21 @@ import { SimulatorPanel } from './simulator/SimulatorPanel';
 TextInput.State.currentlyFocusedInput ??= TextInput.State
   .currentlyFocusedField as never;
 
+// To reveal a focused field, a browser scrolls even views that only clip their
+// content. That would move the sheet over SOS; a phone never does it.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflow === 'hidden'
+    ) {
+      target.scrollTo(0, 0);
+    }
+  },
+  { capture: true }
+);
+
 function getRoot(elementId: string) {
   return createRoot(document.getElementById(elementId)!);
 }

@@ -62,6 +62,12 @@ body {
   position: absolute !important;
   inset: 0;
 }
+/* A covered screen keeps its size, as on a phone. At height 0 its sheet would collapse. */
+#phone div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Screenshots enlarge the text. These parts turn font scaling off on the phone. */
 .map,
 [role='tab'],
