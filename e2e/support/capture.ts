@@ -15,33 +15,42 @@ const VARIANTS = [
     suffix: 'light-large-text',
     colorScheme: 'light',
     viewport: REGULAR_PHONE,
-    textScale: 2,
+    fontScale: 2,
   },
   {
     suffix: 'light-320',
     colorScheme: 'light',
     viewport: SMALL_PHONE,
-    textScale: 1,
+    fontScale: 1,
   },
   {
     suffix: 'dark-320',
     colorScheme: 'dark',
     viewport: SMALL_PHONE,
-    textScale: 1,
+    fontScale: 1,
   },
   {
     suffix: 'dark-390',
     colorScheme: 'dark',
     viewport: REGULAR_PHONE,
-    textScale: 1,
+    fontScale: 1,
   },
   {
     suffix: 'light-390',
     colorScheme: 'light',
     viewport: REGULAR_PHONE,
-    textScale: 1,
+    fontScale: 1,
   },
 ] as const;
+
+/** The patched react-native-web reads `--font-scale` as a phone reads its text size setting. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(scale => {
+    document.body.style.setProperty('--font-scale', String(scale));
+    document.body.style.setProperty('text-size-adjust', `${scale * 100}%`);
+    window.visualViewport!.dispatchEvent(new Event('resize'));
+  }, fontScale);
+}
 
 async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -67,16 +76,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 /** SCREENSHOT_VARIANTS, a comma-separated list of suffixes, limits the variants. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const selectedSuffixes = process.env.SCREENSHOT_VARIANTS?.split(',');
-  for (const { suffix, colorScheme, viewport, textScale } of VARIANTS) {
+  for (const { suffix, colorScheme, viewport, fontScale } of VARIANTS) {
     const isSelected = selectedSuffixes?.includes(suffix) ?? true;
     if (!isSelected && suffix !== 'light-390') continue;
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(
-      scale =>
-        document.body.style.setProperty('text-size-adjust', `${scale * 100}%`),
-      textScale
-    );
+    await setFontScale(page, fontScale);
     await waitUntilSettled(page);
     await page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, `${name}.${suffix}.png`),

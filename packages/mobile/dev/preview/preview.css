@@ -68,16 +68,10 @@ body {
   visibility: hidden;
 }
 
-/* Screenshots enlarge the text. These parts turn font scaling off on the phone. */
-.map,
-[role='tab'],
-[aria-label='SOS'],
-[aria-hidden='true'] {
-  text-size-adjust: 100%;
-}
-
 .map {
   isolation: isolate;
+  /* Map labels ignore the phone's text size. */
+  text-size-adjust: 100%;
 }
 .map .maplibregl-marker {
   pointer-events: none;
