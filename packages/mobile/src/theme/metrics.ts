@@ -16,5 +16,7 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const NARROW_PHONE_WIDTH = 360;
 
+export const LARGE_FONT_SCALE = 1.5;
+
 /** Only for elements that float: map buttons, banners and the sheet. */
 export const FLOATING_SHADOW = '0 2px 12px #00000029';

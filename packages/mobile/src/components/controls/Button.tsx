@@ -74,6 +74,7 @@ export function Button({
             icon={icon}
             color={foreground}
             size={size === 'small' ? 16 : 20}
+            maxFontSizeMultiplier={isFlexible ? 1.2 : undefined}
           />
         )
       )}

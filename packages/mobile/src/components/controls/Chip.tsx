@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.m + 2,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.round,
   },

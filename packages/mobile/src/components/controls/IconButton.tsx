@@ -58,6 +58,7 @@ export function IconButton({
           icon={icon}
           color={color ?? foreground}
           size={Math.max(18, Math.round(size * 0.45))}
+          maxFontSizeMultiplier={1}
         />
       </View>
     </Touchable>

@@ -51,7 +51,12 @@ export function ListRow({
         {children}
       </Column>
       {trailing === undefined && onPress ? (
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        <Icon
+          icon={ChevronRight}
+          size={18}
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+        />
       ) : (
         trailing
       )}

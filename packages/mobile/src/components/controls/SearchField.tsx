@@ -12,6 +12,9 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
+// A placeholder cannot wrap, so at a larger scale it would be clipped.
+const MAX_FONT_SCALE = 1.4;
+
 export function SearchField(props: SearchFieldProps) {
   const clearButton = (
     <View style={styles.clearButton}>
@@ -28,6 +31,7 @@ export function SearchField(props: SearchFieldProps) {
       isLabelHidden
       icon={Search}
       placeholder={props.label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoCorrect={false}
       returnKeyType="search"
       accessory={props.value ? clearButton : null}

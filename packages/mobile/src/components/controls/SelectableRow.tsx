@@ -16,7 +16,12 @@ export function SelectableRow({ isSelected, ...rowProps }: SelectableRowProps) {
   const mark = isSelected ? (
     <IconCircle icon={Check} size={24} isSolid />
   ) : (
-    <Icon icon={Circle} size={24} color="textSecondary" />
+    <Icon
+      icon={Circle}
+      size={24}
+      color="textSecondary"
+      maxFontSizeMultiplier={1}
+    />
   );
   return <ListRow {...rowProps} aria-checked={isSelected} trailing={mark} />;
 }

@@ -58,7 +58,9 @@ export function TextField({
       <View
         style={[styles.box, { backgroundColor: palette.fill, borderColor }]}
       >
-        {icon && <Icon icon={icon} color="textSecondary" />}
+        {icon && (
+          <Icon icon={icon} color="textSecondary" maxFontSizeMultiplier={1.4} />
+        )}
         <Input
           aria-label={label}
           maxFontSizeMultiplier={2}

@@ -1,7 +1,7 @@
 // A decorative lucide icon in a palette colour. Its control carries the label.
 
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import type { ColorName } from '../../theme/palette';
 
@@ -10,6 +10,8 @@ interface IconProps {
   color?: ColorName;
   size?: number;
   isFilled?: boolean;
+  /** Limits growth with the text size setting; 1 for an icon in a fixed frame. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Icon({
@@ -17,12 +19,15 @@ export function Icon({
   color = 'text',
   size = 20,
   isFilled,
+  maxFontSizeMultiplier = 1.6,
 }: IconProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.max(1, Math.min(fontScale, maxFontSizeMultiplier));
   return (
     <View aria-hidden>
       <Glyph
-        size={size}
+        size={size * scale}
         color={palette[color]}
         fill={isFilled ? palette[color] : 'none'}
       />

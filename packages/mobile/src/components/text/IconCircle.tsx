@@ -30,6 +30,7 @@ export function IconCircle({
       <Icon
         icon={icon}
         size={size / 2}
+        maxFontSizeMultiplier={1}
         color={isSolid ? 'onAccent' : foreground}
       />
     </View>

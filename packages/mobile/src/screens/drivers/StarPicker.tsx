@@ -34,6 +34,7 @@ export function StarPicker({ value, onChange }: StarPickerProps) {
           <Icon
             icon={Star}
             size={32}
+            maxFontSizeMultiplier={1.4}
             color={stars <= value ? 'rating' : 'textSecondary'}
             isFilled={stars <= value}
           />
