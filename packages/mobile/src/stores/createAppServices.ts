@@ -7,6 +7,7 @@ import { loadCoreServices, type AppDependencies } from './coreServices';
 import { loadDrive } from './drive';
 import { loadGuidance } from './guidance';
 import { loadPanic } from './panic';
+import { enforcePanicPriority } from './panicPriority';
 import { loadPlaces } from './places';
 import { loadSharing } from './sharing';
 import { loadTracking } from './tracking';
@@ -25,6 +26,7 @@ export async function createAppServices(dependencies: AppDependencies) {
   const trips = await loadTrips(core, tracking, guidance);
   const sharing = await loadSharing(core, tracking);
   const drive = await loadDrive(core, tracking, guidance, trips);
+  enforcePanicPriority(core, panic.store);
   startCarMirror(core, guidance, trips, drive);
   const watchAlerts = startWatchAlerts(core);
 

@@ -36,6 +36,8 @@ export function createFeedback() {
     () => ({ toasts: [], dialog: null })
   );
 
+  let areDialogsBlocked = false;
+
   function dismissToast(toast: Toast): void {
     store.setState(({ toasts }) => ({
       toasts: toasts.filter(other => other !== toast),
@@ -60,8 +62,13 @@ export function createFeedback() {
     store.getState().dialog?.onClose(null);
   }
 
-  /** Resolves with the chosen option's value, or null if the user cancels. */
+  function setDialogsBlocked(isBlocked: boolean): void {
+    areDialogsBlocked = isBlocked;
+  }
+
+  /** Resolves with the chosen option's value, or null if cancelled or blocked. */
   function showDialog<Value>(dialog: Dialog<Value>): Promise<Value | null> {
+    if (areDialogsBlocked) return Promise.resolve(null);
     cancelDialog();
     return new Promise(resolve => {
       function onClose(value: unknown) {
@@ -91,6 +98,7 @@ export function createFeedback() {
     dismissToast,
     showDialog,
     cancelDialog,
+    setDialogsBlocked,
     askConfirmation,
   };
 }

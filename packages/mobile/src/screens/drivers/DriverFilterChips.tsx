@@ -1,5 +1,6 @@
 // The area and vehicle filters, in one row that scrolls sideways.
 
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
@@ -26,10 +27,13 @@ export function DriverFilterChips({
   filter,
   onChange,
 }: DriverFilterChipsProps) {
+  const navigation = useNavigation();
   const { feedback, http, queryClient } = useServices();
 
   const chooseAreaAction = useAction(async () => {
     const areas = await queryClient.fetchQuery(getDriverAreasQuery(http));
+    // During the request the user may have gone back, or started an SOS.
+    if (!navigation.isFocused()) return;
     const choices = [
       { label: ALL_AREAS_LABEL, area: undefined },
       ...areas.map(({ name, driverCount }) => ({
