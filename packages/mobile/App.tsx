@@ -9,24 +9,31 @@ import { ServicesContext } from './src/context/ServicesContext';
 import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { FeedbackLayout } from './src/navigation/FeedbackLayout';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { StartupFailureScreen } from './src/screens/crash/StartupFailureScreen';
+import type { Device } from './src/services/device/device';
 import type { AppServices } from './src/stores/createAppServices';
 
-export function App({
-  servicesPromise,
-}: {
+interface AppProps {
+  device: Device;
   servicesPromise: Promise<AppServices>;
-}) {
+}
+
+export function App({ device, servicesPromise }: AppProps) {
   const [services, setServices] = useState<AppServices>();
+  const [hasStartupFailed, setHasStartupFailed] = useState(false);
   useEffect(() => {
-    void servicesPromise.then(setServices);
+    servicesPromise.then(setServices, (error: unknown) => {
+      console.error(error);
+      setHasStartupFailed(true);
+    });
   }, [servicesPromise]);
+  if (hasStartupFailed) return <StartupFailureScreen device={device} />;
   if (!services) return null;
 
-  const { device, queryClient } = services;
   return (
     <ServicesContext value={services}>
       <DeviceContext value={device}>
-        <QueryClientProvider client={queryClient}>
+        <QueryClientProvider client={services.queryClient}>
           <GestureHandlerRootView>
             <device.SafeAreaProvider>
               <PaletteProvider>

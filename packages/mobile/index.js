@@ -14,8 +14,9 @@ import { createAppServices } from './src/stores/createAppServices';
 
 const { apiUrl, mapboxAccessToken } = readBuildConfig();
 
+const device = createNativeDevice(mapboxAccessToken);
 const servicesPromise = createAppServices({
-  device: createNativeDevice(mapboxAccessToken),
+  device,
   apiUrl,
   eventSocket: createEventSocket(apiUrl),
 });
@@ -23,7 +24,7 @@ const servicesPromise = createAppServices({
 startNotificationActions(servicesPromise);
 
 function PhoneApp() {
-  return <App servicesPromise={servicesPromise} />;
+  return <App device={device} servicesPromise={servicesPromise} />;
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -42,13 +42,14 @@ function getRoot(elementId: string) {
 }
 
 const device = createFakeDevice(browserStorage);
+const browserDevice = {
+  ...device,
+  photoPicker: browserPhotoPicker,
+  DateTimePicker: BrowserDateTimePicker,
+  MapView: MapLibreView,
+};
 const servicesPromise = createAppServices({
-  device: {
-    ...device,
-    photoPicker: browserPhotoPicker,
-    DateTimePicker: BrowserDateTimePicker,
-    MapView: MapLibreView,
-  },
+  device: browserDevice,
   apiUrl: API_URL,
   ...connectThroughFakeNetwork(
     device.connectivity,
@@ -57,7 +58,9 @@ const servicesPromise = createAppServices({
   ),
 });
 
-getRoot('phone').render(<App servicesPromise={servicesPromise} />);
+getRoot('phone').render(
+  <App device={browserDevice} servicesPromise={servicesPromise} />
+);
 
 void servicesPromise.then(services => {
   window.simulator = createSimulator(device, services);

@@ -39,7 +39,12 @@ export async function fillField(
 
 export async function renderApp(options?: LaunchOptions) {
   const launch = await launchServices(options);
-  render(<App servicesPromise={Promise.resolve(launch.services)} />);
+  render(
+    <App
+      device={launch.device}
+      servicesPromise={Promise.resolve(launch.services)}
+    />
+  );
   await advanceTime();
   await advanceTime();
   return launch;
