@@ -18,8 +18,4 @@ export class FakeCarDisplay implements CarDisplay {
   subscribeToActions(listener: (action: CarAction) => void): Unsubscribe {
     return this.actions.subscribe(listener);
   }
-
-  subscribeToConnection(listener: (isConnected: boolean) => void): Unsubscribe {
-    return this.isConnected.watch(listener);
-  }
 }

@@ -5,18 +5,11 @@ import type {
   CarCoordinate,
   CarDisplay,
 } from '../services/device/carDisplay';
-import { Emitter } from '../services/emitter';
 import NativeCarDisplay from './specs/NativeCarDisplay';
 
 export function createNativeCarDisplay(): CarDisplay {
-  const connectionChanges = new Emitter<boolean>();
-  let isConnected = false;
   let sentRoute: readonly CarCoordinate[] | null = null;
 
-  NativeCarDisplay.onConnectionChange(isNowConnected => {
-    isConnected = isNowConnected;
-    connectionChanges.emit(isConnected);
-  });
   NativeCarDisplay.startEvents();
 
   return {
@@ -36,11 +29,6 @@ export function createNativeCarDisplay(): CarDisplay {
         listener(action as CarAction)
       );
       return () => subscription.remove();
-    },
-
-    subscribeToConnection(listener) {
-      listener(isConnected);
-      return connectionChanges.subscribe(listener);
     },
   };
 }

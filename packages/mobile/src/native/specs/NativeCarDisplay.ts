@@ -9,10 +9,9 @@ export interface Spec extends TurboModule {
   showState(stateJson: string): void;
   /** `coordinatesJson` is an array of CarCoordinate. */
   showRoute(coordinatesJson: string): void;
-  /** Starts the events, beginning with the current connection state. */
+  /** Starts the `onAction` events. */
   startEvents(): void;
   readonly onAction: CodegenTypes.EventEmitter<string>;
-  readonly onConnectionChange: CodegenTypes.EventEmitter<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('CarDisplay');

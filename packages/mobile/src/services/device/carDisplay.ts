@@ -68,6 +68,4 @@ export interface CarDisplay {
   showState(state: CarDisplayState): void;
   /** Returns the function that unsubscribes. */
   subscribeToActions(listener: (action: CarAction) => void): () => void;
-  /** Calls `listener` at once and on each change. Returns the function that unsubscribes. */
-  subscribeToConnection(listener: (isConnected: boolean) => void): () => void;
 }
