@@ -1,3 +1,4 @@
+import { FakeServer } from '../../dev/fakes/server/FakeServer';
 import {
   launchServices,
   restartDevice,
@@ -9,8 +10,11 @@ const PLACE_D_ARMES = { lat: 43.73245, lng: 7.41962 };
 const isSharing = ({ sharing }: AppServices) =>
   sharing.store.getState().activeShare !== null;
 
-async function launchWithShare(durationMinutes?: number) {
-  const launch = await launchServices();
+async function launchWithShare(
+  durationMinutes?: number,
+  server = new FakeServer()
+) {
+  const launch = await launchServices({ server });
   await launch.services.sharing.startShare({
     viewerContactIds: ['contact-1'],
     durationMinutes,
@@ -95,4 +99,49 @@ test('a share that expired while the app was closed does not resume', async () =
   const { services } = await launchServices({ server, device: newDevice });
 
   expect(isSharing(services)).toBe(false);
+});
+
+describe('on a phone whose clock is an hour fast', () => {
+  function launchWithFastClock() {
+    const server = new FakeServer();
+    server.clockOffsetMs = -60 * 60_000;
+    return launchWithShare(15, server);
+  }
+
+  test('a share stays active until the server’s end time', async () => {
+    const { services } = await launchWithFastClock();
+
+    await jest.advanceTimersByTimeAsync(14 * 60_000);
+
+    expect(isSharing(services)).toBe(true);
+  });
+
+  test('a share ends at the server’s end time', async () => {
+    const { services } = await launchWithFastClock();
+
+    await jest.advanceTimersByTimeAsync(15 * 60_000);
+
+    expect(isSharing(services)).toBe(false);
+  });
+
+  test('a share resumes after a restart without a connection', async () => {
+    const { device, server } = await launchWithFastClock();
+    const newDevice = restartDevice(device);
+    newDevice.connectivity.isOnline.set(false);
+
+    const { services } = await launchServices({ server, device: newDevice });
+
+    expect(isSharing(services)).toBe(true);
+  });
+});
+
+test('a share stays active when the phone’s clock is set past its end', async () => {
+  const { services, device, server } = await launchWithShare(15);
+
+  jest.setSystemTime(Date.now() + 60 * 60_000);
+  server.clockOffsetMs = -60 * 60_000;
+  device.locationProvider.emitFix(PLACE_D_ARMES);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(isSharing(services)).toBe(true);
 });

@@ -24,14 +24,19 @@ const activeShareSchema = z.object({
   startedAt: z.string(),
   endsAt: z.string().nullable(),
   viewerContactIds: z.array(z.string()),
+  /** The server's clock, which `endsAt` follows, minus the phone's. */
+  clockOffsetMs: z.number().default(0),
 });
 
 export type ActiveShare = z.infer<typeof activeShareSchema>;
 
 const MAX_TRAIL_FIX_COUNT = 1000;
 
-function getRemainingMs({ endsAt }: ActiveShare): number {
-  return endsAt ? Date.parse(endsAt) - Date.now() : Infinity;
+export function getRemainingMs(
+  { endsAt, clockOffsetMs }: ActiveShare,
+  nowMs = Date.now()
+): number {
+  return endsAt ? Date.parse(endsAt) - clockOffsetMs - nowMs : Infinity;
 }
 
 export async function loadSharing(core: CoreServices, tracking: Tracking) {
@@ -73,6 +78,8 @@ export async function loadSharing(core: CoreServices, tracking: Tracking) {
     if (activeShare?.endsAt) {
       expiryTimer = setTimeout(expireShare, getRemainingMs(activeShare));
     }
+    // The phone's clock may have been set forward, so the server has to confirm.
+    if (previousShare && getRemainingMs(previousShare) <= 0) refetchShares();
   }
 
   function setOpenShare(share: ActiveShare | null): void {
@@ -92,9 +99,9 @@ export async function loadSharing(core: CoreServices, tracking: Tracking) {
   /** Never queued: a share that began hours later would surprise everyone. */
   async function startShare(request: ShareRequest): Promise<void> {
     try {
-      const share = await createShare(http, request);
+      const { share, clockOffsetMs } = await createShare(http, request);
       queryClient.setQueryData(getShareQuery(http, share.id).queryKey, share);
-      setOpenShare(share);
+      setOpenShare({ ...share, clockOffsetMs });
     } finally {
       // After a timeout, the server may have started the share all the same.
       refetchShares();
@@ -140,8 +147,11 @@ export async function loadSharing(core: CoreServices, tracking: Tracking) {
   });
   session.runWhileSignedIn(() => {
     updateActiveShare();
-    return watchQuery(queryClient, getActivityQuery(http), activity =>
-      setOpenShare(activity.shareSession)
+    return watchQuery(
+      queryClient,
+      getActivityQuery(http),
+      ({ shareSession, clockOffsetMs }) =>
+        setOpenShare(shareSession && { ...shareSession, clockOffsetMs })
     );
   });
 

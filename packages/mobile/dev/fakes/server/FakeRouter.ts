@@ -51,6 +51,8 @@ export function getRecord<Item extends { id: string }>(
 
 export class FakeRouter {
   readonly requests: FakeRequest[] = [];
+  /** The clock of the Date header minus the phone's. */
+  clockOffsetMs = 0;
   private readonly routes: Route[] = [];
 
   /** `path` is like `/contacts/:id`. A later route overrides an earlier one. */
@@ -86,7 +88,8 @@ export class FakeRouter {
         this.dispatch(config),
         rejectOnTimeout(config),
       ]);
-      return { ...response, data: JSON.stringify(data) };
+      const date = new Date(Date.now() + this.clockOffsetMs).toUTCString();
+      return { ...response, headers: { date }, data: JSON.stringify(data) };
     } catch (error) {
       if (!(error instanceof FakeHttpError)) throw error;
       const { status, code, message, field } = error;

@@ -49,7 +49,10 @@ export function addShareRoutes(router: FakeRouter, activity: Activity) {
         id: body.id ?? `share-${records.length + 1}`,
         viewerContactIds: body.viewerContactIds,
         endsAt: body.durationMinutes
-          ? addMinutes(Date.now(), body.durationMinutes).toISOString()
+          ? addMinutes(
+              Date.now() + router.clockOffsetMs,
+              body.durationMinutes
+            ).toISOString()
           : null,
       })
     )

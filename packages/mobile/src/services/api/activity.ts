@@ -1,4 +1,5 @@
 import type { HttpClient } from './httpClient';
+import { getClockOffsetMs } from './serverClock';
 import type { Schemas } from './types';
 
 export type Activity = Schemas['ActivityResponse'];
@@ -7,6 +8,9 @@ export type Activity = Schemas['ActivityResponse'];
 export function getActivityQuery(http: HttpClient) {
   return {
     queryKey: ['activity'],
-    queryFn: async (): Promise<Activity> => (await http.get('/activity')).data,
+    queryFn: async () => {
+      const response = await http.get<Activity>('/activity');
+      return { ...response.data, clockOffsetMs: getClockOffsetMs(response) };
+    },
   };
 }

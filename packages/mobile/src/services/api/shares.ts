@@ -1,5 +1,6 @@
 import type { WriteRequest } from '../offline/queuedWrite';
 import type { HttpClient } from './httpClient';
+import { getClockOffsetMs } from './serverClock';
 import type { Schemas } from './types';
 
 export type Share = Schemas['ShareSessionResponse'];
@@ -25,8 +26,9 @@ export function getShareQuery(http: HttpClient, shareId: string) {
 export async function createShare(
   http: HttpClient,
   request: ShareRequest
-): Promise<Share> {
-  return (await http.post('/share-sessions', request)).data;
+): Promise<{ share: Share; clockOffsetMs: number }> {
+  const response = await http.post<Share>('/share-sessions', request);
+  return { share: response.data, clockOffsetMs: getClockOffsetMs(response) };
 }
 
 export function buildStopShareWrite(shareId: string): WriteRequest {

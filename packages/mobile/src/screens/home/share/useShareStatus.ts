@@ -7,14 +7,14 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePendingWrites } from '../../../hooks/usePendingWrites';
 import { usePermission } from '../../../hooks/usePermission';
 import { isLocationWrite } from '../../../services/api/locationPoints';
-import type { ActiveShare } from '../../../stores/sharing';
+import { getRemainingMs, type ActiveShare } from '../../../stores/sharing';
 
 export type PauseReason = 'noPermission' | 'noConnection' | 'noFix';
 
 const CLOCK_INTERVAL_MS = 5000;
 const MAX_DELAY_MS = 30_000;
 
-export function useShareStatus({ endsAt }: ActiveShare) {
+export function useShareStatus(share: ActiveShare) {
   const { location } = useServices();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   const isOnline = useIsOnline();
@@ -34,6 +34,7 @@ export function useShareStatus({ endsAt }: ActiveShare) {
   return {
     nowMs,
     pauseReason: getPauseReason(),
-    timeLeft: endsAt && formatTravelTime((Date.parse(endsAt) - nowMs) / 1000),
+    timeLeft:
+      share.endsAt && formatTravelTime(getRemainingMs(share, nowMs) / 1000),
   };
 }
