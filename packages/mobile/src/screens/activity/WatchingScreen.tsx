@@ -11,10 +11,10 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { expireWatch } from '../../domain/watch';
+import { useHasTimePassed } from '../../hooks/useHasTimePassed';
 import { getWatchQuery, type Watch } from '../../services/api/watches';
 import { EndedWatchView } from './watching/EndedWatchView';
 import { LiveWatchView } from './watching/LiveWatchView';
-import { useHasTimePassed } from './watching/useHasTimePassed';
 import { useViewRecording } from './watching/useViewRecording';
 
 export function WatchingScreen({

@@ -17,18 +17,19 @@ import {
   formatDistance,
 } from '../../domain/formatting';
 import { getDistanceMeters } from '../../domain/geometry';
+import type { PanicAlert } from '../../domain/panic';
 import { STALE_LOCATION_AGE_MS } from '../../domain/watch';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useLocationFix } from '../../hooks/useLocationFix';
 import { usePermission } from '../../hooks/usePermission';
 import { useSetting } from '../../hooks/useSetting';
-import type { PanicStatus } from './usePanicStatus';
 
 // The address belongs to the last uploaded point; farther away it would mislead.
 const MAX_ADDRESS_DISTANCE_METERS = 100;
 
-export function LocationReadout({ status }: { status: PanicStatus }) {
-  const { alert, nowMs } = status;
+export function LocationReadout({ alert }: { alert: PanicAlert | null }) {
+  const nowMs = useCurrentTime(1000);
   const fix = useLocationFix();
   const [units] = useSetting('units');
   const { copyText } = useExternalActions();

@@ -47,7 +47,7 @@ export function PanicActiveView() {
         <PanicHeader status={status} />
         <Column gap="gutter" style={styles.content}>
           {areContactsFirst && <PanicContacts status={status} />}
-          <LocationReadout status={status} />
+          <LocationReadout alert={status.alert} />
           {!areContactsFirst && <PanicContacts status={status} />}
           {status.phase !== 'raising' && (
             <Column gap="s">

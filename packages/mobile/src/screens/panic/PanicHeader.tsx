@@ -2,17 +2,17 @@
 
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../context/PaletteContext';
-import { formatElapsedTime } from '../../domain/panic';
 import { PANIC_UPLOAD_INTERVAL_MS } from '../../domain/trail';
 import { usePermission } from '../../hooks/usePermission';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
+import { ElapsedTime } from './ElapsedTime';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { getEmergencyTitle, type PanicStatus } from './usePanicStatus';
 
@@ -39,7 +39,7 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
   const palette = usePalette();
   const navigation = useNavigation();
   const hasLocation = usePermission('location').isGranted;
-  const { alert, queuedAtMs, nowMs } = status;
+  const { alert, queuedAtMs } = status;
   const startedAtMs = alert ? Date.parse(alert.startedAt) : queuedAtMs;
   const title = getEmergencyTitle(status);
   useAnnouncement(title);
@@ -65,22 +65,7 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
           >
             {title}
           </AppText>
-          {startedAtMs !== null && (
-            <Row style={[styles.timer, { backgroundColor: palette.sosDeep }]}>
-              <View
-                style={[styles.dot, { backgroundColor: palette.onSolid }]}
-              />
-              <AppText
-                variant="compact"
-                weight="semiBold"
-                color="onSolid"
-                isTabular
-                maxFontSizeMultiplier={1.3}
-              >
-                {formatElapsedTime(nowMs - startedAtMs)}
-              </AppText>
-            </Row>
-          )}
+          {startedAtMs !== null && <ElapsedTime startedAtMs={startedAtMs} />}
         </Row>
         <AppText variant="compact" color="onSolid">
           {getSubtitle(status, hasLocation)}
@@ -95,10 +80,4 @@ const styles = StyleSheet.create({
   header: { padding: spacing.gutter, paddingTop: spacing.s },
   titleRow: { marginLeft: -spacing.l },
   title: { flex: 1, marginLeft: -spacing.s, fontSize: 28, lineHeight: 34 },
-  timer: {
-    paddingHorizontal: spacing.m,
-    paddingVertical: 6,
-    borderRadius: radii.round,
-  },
-  dot: { width: 8, height: 8, borderRadius: radii.round },
 });

@@ -11,6 +11,7 @@ import {
   pressButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import * as panicContacts from './PanicContacts';
 
 const getSosButton = () => screen.getByRole('button', { name: 'SOS' });
 
@@ -116,6 +117,32 @@ test('the coordinates can be read out', async () => {
   act(() => device.locationProvider.emitFix({ lat: 43.73742, lng: 7.42459 }));
 
   expect(screen.getByText('43.73742 N, 7.42459 E')).toBeOnTheScreen();
+});
+
+test('a new fix re-renders the location and not the contacts', async () => {
+  const renderContacts = jest.spyOn(panicContacts, 'PanicContacts');
+  const { device } = await renderWithContact();
+  await holdSos();
+  const renderCount = renderContacts.mock.calls.length;
+
+  act(() => device.locationProvider.emitFix({ lat: 43.73742, lng: 7.42459 }));
+  await advanceTime();
+
+  expect(screen.getByText('43.73742 N, 7.42459 E')).toBeOnTheScreen();
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderContacts).toHaveBeenCalledTimes(renderCount);
+});
+
+test('the timer advances without re-rendering the contacts', async () => {
+  const renderContacts = jest.spyOn(panicContacts, 'PanicContacts');
+  await renderWithContact();
+  await holdSos();
+  const renderCount = renderContacts.mock.calls.length;
+
+  await advanceTime(2000);
+
+  expect(screen.getByText('0:02')).toBeOnTheScreen();
+  expect(renderContacts).toHaveBeenCalledTimes(renderCount);
 });
 
 test('"I’m on it" appears when the contact answers', async () => {

@@ -10,8 +10,8 @@ import {
   STALE_LOCATION_AGE_MS,
   type Track,
 } from '../../../domain/watch';
+import { useHasTimePassed } from '../../../hooks/useHasTimePassed';
 import type { LocationPointsEvent, Watch } from '../../../services/api/watches';
-import { useHasTimePassed } from './useHasTimePassed';
 
 export interface TrackProps {
   watch: Watch;

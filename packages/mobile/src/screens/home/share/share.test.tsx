@@ -9,6 +9,7 @@ import {
   renderApp,
   user,
 } from '../../../../dev/testing/renderApp';
+import * as sheetPanel from '../../../components/map/SheetPanel';
 
 const PLACE_D_ARMES = { lat: 43.73245, lng: 7.41962 };
 const LINK_URL = 'https://waykeep.example/v/sofia';
@@ -98,4 +99,17 @@ test('Stop ends the share and its indication', async () => {
 
   expect(server.shares.records[0].status).toBe('ended');
   expect(screen.queryByText(/^Sharing live/)).toBeNull();
+});
+
+test('a new fix extends the trail without re-rendering the sheet', async () => {
+  const renderSheet = jest.spyOn(sheetPanel, 'SheetPanel');
+  const { device } = await openActiveShare();
+  const renderCount = renderSheet.mock.calls.length;
+
+  act(() => device.locationProvider.emitFix({ lat: 43.733, lng: 7.42 }));
+  await advanceTime();
+
+  expect(device.map.getOverlayFeatures('share-trail')).toHaveLength(1);
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderSheet).toHaveBeenCalledTimes(renderCount);
 });

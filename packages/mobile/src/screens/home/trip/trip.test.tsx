@@ -20,6 +20,7 @@ import {
   renderApp,
   user,
 } from '../../../../dev/testing/renderApp';
+import * as sheetPanel from '../../../components/map/SheetPanel';
 import { formatClockTime } from '../../../domain/formatting';
 import type { Trip } from '../../../services/api/trips';
 
@@ -235,6 +236,20 @@ describe('the active trip', () => {
     await pressButton('Yes, cancel it');
 
     expect(server.trips.records[0].status).toBe('cancelled');
+  });
+
+  test('a new fix is uploaded without re-rendering the sheet', async () => {
+    const renderSheet = jest.spyOn(sheetPanel, 'SheetPanel');
+    const { device, server } = await renderOnTrip();
+    await pressButton(/Check in by/);
+    const renderCount = renderSheet.mock.calls.length;
+
+    act(() => device.locationProvider.emitFix(ROUTE_START));
+    await advanceTime();
+
+    expect(server.tracking.points).toMatchObject([ROUTE_START]);
+    expect(renderCount).toBeGreaterThan(0);
+    expect(renderSheet).toHaveBeenCalledTimes(renderCount);
   });
 
   test('arriving offers the check-in', async () => {
