@@ -1,19 +1,28 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../packages/mobile/src/services/api/types';
 import { captureScreen } from '../support/capture';
+import { captureWithText } from '../support/captureStates';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { holdRequests } from '../support/requests';
 import { createContact, holdSos } from '../support/safety';
-import { createAccount, type Account } from '../support/server';
+import {
+  createAccount,
+  setServerClockOffset,
+  type Account,
+} from '../support/server';
+
+const CONTACT_NAMES = ['Sofia Rossi', 'Daniel Okafor', 'Hélène Laurent'];
 
 async function openWithContacts(
-  openPhone: (account: Account) => Promise<Page>
+  openPhone: (account: Account) => Promise<Page>,
+  names = CONTACT_NAMES
 ) {
   const account = await createAccount();
-  for (const name of ['Sofia Rossi', 'Daniel Okafor', 'Hélène Laurent']) {
+  for (const name of names) {
     await createContact(account, { name });
   }
   const page = await openPhone(account);
-  await expect(page.getByText('3 contacts ready')).toBeVisible();
+  await expect(page.getByText(`${names.length} contacts ready`)).toBeVisible();
   return page;
 }
 
@@ -33,21 +42,22 @@ function stageMixedOutcomes(page: Page) {
   });
 }
 
-test('the countdown', async ({ openPhone }) => {
-  const page = await openWithContacts(openPhone);
-  // Sets the state without the store's timer, so that the screen stays open.
-  await page.evaluate(() => {
+/** Sets the state without the store's timer, so that the screen stays open. */
+function showCountdown(page: Page) {
+  return page.evaluate(() => {
     const { panic } = window.simulator.services;
     panic.store.setState({ countdownEndsAtMs: Date.now() + 5000 });
     panic.showPanicScreen();
   });
-  await captureScreen(page, 'panic-countdown');
-});
+}
 
-test('an active SOS and its end', async ({ openPhone }) => {
+test('an SOS from its countdown to its end', async ({ openPhone }) => {
   const page = await openWithContacts(openPhone);
+  await showCountdown(page);
+  await captureScreen(page, 'panic-countdown');
+
   await stageMixedOutcomes(page);
-  await holdSos(page);
+  await pressButton(page, 'Send now');
   await expect(page.getByText('SMS failed')).toBeVisible();
   await captureScreen(page, 'panic-active');
   await page.getByText('Send SOS again').scrollIntoViewIfNeeded();
@@ -59,6 +69,7 @@ test('an active SOS and its end', async ({ openPhone }) => {
 
   await pressButton(page, 'SOS is active');
   await pressButton(page, 'I’m safe');
+  await captureScreen(page, 'panic-end-dialog');
   await pressButton(page, 'Yes, I’m safe');
   await expect(page.getByText('Glad you’re safe')).toBeVisible();
   await captureScreen(page, 'panic-resolved');
@@ -73,6 +84,50 @@ test('an offline SOS', async ({ openPhone }) => {
   await pressButton(page, 'I’m safe');
   await pressButton(page, 'Yes, I’m safe');
   await captureScreen(page, 'panic-resolved-offline');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'panic-banner-unsent');
+});
+
+test('an SOS to many contacts that is delayed, refused and then expires', async ({
+  openPhone,
+}) => {
+  const page = await openWithContacts(openPhone, [
+    'Marie-Hélène de La Rochefoucauld-Montmorency',
+    'Oluwadamilola Adeyemi',
+    ...CONTACT_NAMES,
+  ]);
+  await setOnline(page, false);
+  await showCountdown(page);
+  await captureScreen(page, 'panic-countdown-offline');
+  await setOnline(page, true);
+
+  await page.route('**/api/panic-alerts', route =>
+    route.fulfill({ status: 403, json: { code: 'forbidden' } })
+  );
+  const releaseRequests = await holdRequests(page, '/panic-alerts');
+  await pressButton(page, 'Send now');
+  await captureWithText(page, 'We keep trying', 'panic-delayed');
+  releaseRequests();
+  await captureWithText(page, /^SOS not sent$/, 'panic-refused');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Send SOS again');
+  await expect(page.getByText('E-mail sent')).toHaveCount(5);
+  await page.evaluate(() => {
+    const { movement, services } = window.simulator;
+    movement.hasSignal.set(false);
+    services.location.store.setState(({ fix }) => ({
+      fix: { ...fix!, timestampMs: Date.now() - 10 * 60_000 },
+    }));
+  });
+  await captureWithText(page, 'Last known location', 'panic-stale-location');
+  await page.evaluate(() =>
+    window.simulator.services.location.store.setState({ fix: null })
+  );
+  await captureWithText(page, 'Finding your location', 'panic-no-location');
+
+  await setServerClockOffset(25 * 60 * 60);
+  await captureWithText(page, 'after 24 hours', 'panic-expired');
 });
 
 test('an SOS without contacts or the location permission', async ({
@@ -84,7 +139,10 @@ test('an SOS without contacts or the location permission', async ({
     device.permissions.setStatus('location', 'requestable');
     services.location.store.setState({ fix: null });
   });
-  await holdSos(page);
+  await showCountdown(page);
+  await captureScreen(page, 'panic-countdown-no-contacts');
+
+  await pressButton(page, 'Send now');
   await expect(page.getByText('No contacts were alerted.')).toBeVisible();
   await captureScreen(page, 'panic-no-contacts');
 });

@@ -1,5 +1,11 @@
 import { captureScreen } from '../support/capture';
+import {
+  captureLoadingAndError,
+  captureWithText,
+} from '../support/captureStates';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { failRequests } from '../support/requests';
+import { setPermissionStatus } from '../support/safety';
 import { createAccount } from '../support/server';
 import { addTripContact } from '../support/trips';
 
@@ -18,6 +24,12 @@ test('sharing movement', async ({ openPhone }) => {
   await expect(page.getByText('Daniel Okafor')).toBeVisible();
   await captureScreen(page, 'share-setup');
 
+  const stopFailing = await failRequests(page, '/share-sessions');
+  await pressButton(page, 'Start sharing');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'share-setup-failed');
+  stopFailing();
+
   await pressButton(page, 'Start sharing');
   await expect(page.getByText('E-mail sent')).toBeVisible();
   await page.evaluate(
@@ -33,11 +45,38 @@ test('sharing movement', async ({ openPhone }) => {
   await setOnline(page, true);
   await pressButton(page, 'Close');
   await captureScreen(page, 'share-indicator');
+
+  await page.evaluate(() =>
+    window.simulator.services.queryClient.removeQueries({
+      queryKey: ['share-sessions'],
+    })
+  );
+  await captureLoadingAndError(
+    page,
+    { name: 'share-active', path: '/share-sessions/*' },
+    () => pressButton(page, /^Sharing/)
+  );
+
+  await setPermissionStatus(page, 'location', 'blocked');
+  await captureWithText(page, 'Not updating', 'share-active-no-permission');
 });
 
 test('sharing without contacts', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());
   await pressButton(page, /^Share movement/);
-  await expect(page.getByText('Add a contact')).toBeVisible();
-  await captureScreen(page, 'share-no-contacts');
+  await captureWithText(page, 'Add a contact', 'share-no-contacts');
+
+  await captureLoadingAndError(
+    page,
+    { name: 'share-setup', path: '/contacts' },
+    () =>
+      page.evaluate(() => {
+        void window.simulator.services.queryClient.resetQueries({
+          queryKey: ['contacts'],
+        });
+      })
+  );
+
+  await setPermissionStatus(page, 'location', 'blocked');
+  await captureWithText(page, 'Add a contact', 'share-setup-no-permission');
 });

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/capture';
+import {
+  captureLoadingAndError,
+  captureWithText,
+} from '../support/captureStates';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { setPermissionStatus } from '../support/safety';
 import { createAccount, setServerClockOffset } from '../support/server';
 import {
   addTripContact,
@@ -19,17 +24,6 @@ async function createTraveller() {
   return account;
 }
 
-async function captureWithText(
-  page: Page,
-  text: string | RegExp,
-  name: string
-) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first()
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
-
 async function openTripDetail(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Activity' }).click();
   await page
@@ -40,15 +34,27 @@ async function openTripDetail(page: Page): Promise<void> {
 
 test('planning and starting a trip', async ({ openPhone }) => {
   const page = await openPhone(await createTraveller());
-  await planTripToLarvotto(page);
+  await captureLoadingAndError(
+    page,
+    { name: 'plan-trip', path: '/routes' },
+    () => planTripToLarvotto(page)
+  );
   await captureWithText(page, /If I miss my \d/, 'plan-trip');
 
   await pressButton(page, /^Alert Sofia/);
   await captureScreen(page, 'plan-trip-alerts');
-  await pressButton(page, /^Name your driver/);
+  await captureLoadingAndError(
+    page,
+    { name: 'plan-trip-driver', path: '/drivers' },
+    () => pressButton(page, /^Name your driver/)
+  );
+  await page.getByLabel('Search drivers').fill('Nobody');
+  await captureWithText(page, 'No drivers found', 'plan-trip-driver-empty');
+  await page.getByLabel('Search drivers').clear();
   await captureWithText(page, 'Marco Bellini', 'plan-trip-driver');
   await page.getByRole('radio', { name: /Marco Bellini/ }).click();
   await pressButton(page, 'Done');
+  await captureScreen(page, 'plan-trip-with-driver');
 
   await pressButton(page, 'Start');
   await captureWithText(page, /^Check in by/, 'trip-navigation');
@@ -57,22 +63,23 @@ test('planning and starting a trip', async ({ openPhone }) => {
   await pressButton(page, 'Extend');
   await captureScreen(page, 'trip-extend');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Cancel trip');
+  await captureScreen(page, 'trip-cancel-dialog');
+  await pressButton(page, 'Keep trip');
   await pressButton(page, 'Close');
 
   await setServerClockOffset(60 * 60);
   await captureWithText(page, 'Are you safe?', 'trip-navigation-overdue');
+  await setOnline(page, false);
+  await pressButton(page, 'Check in');
+  await captureWithText(page, 'not delivered', 'trip-navigation-undelivered');
 });
 
 test('planning without contacts, permissions or a connection', async ({
   openPhone,
 }) => {
   const page = await openPhone(await createAccount());
-  await page.evaluate(() =>
-    window.simulator.device.permissions.setStatus(
-      'backgroundLocation',
-      'blocked'
-    )
-  );
+  await setPermissionStatus(page, 'backgroundLocation', 'blocked');
   await pressButton(page, /^Plan trip/);
   await captureWithText(page, 'Choose who to alert', 'plan-trip-empty');
 
@@ -90,8 +97,23 @@ test('planning without contacts, permissions or a connection', async ({
 
   await chooseTripTime(page, 'Arrive', 20);
   await pressButton(page, 'Start');
+  await captureWithText(
+    page,
+    'No contact can be',
+    'plan-trip-no-contacts-dialog'
+  );
   await pressButton(page, 'Continue anyway');
   await captureWithText(page, 'aren’t on yet', 'trip-unconfirmed');
+
+  await page.evaluate(
+    destination =>
+      window.simulator.services.homeSheet.openSheet({
+        kind: 'planTrip',
+        destination,
+      }),
+    LARVOTTO_BEACH
+  );
+  await captureWithText(page, 'already on a trip', 'plan-trip-during-trip');
 });
 
 test('a missed check-in', async ({ openPhone }) => {
@@ -125,7 +147,15 @@ test('a missed check-in', async ({ openPhone }) => {
   await captureWithText(page, 'E-mail sent', 'trip-alerted');
 
   await pressButton(page, 'Check in');
-  await openTripDetail(page);
+  await page.getByText(/telling your contacts/).click();
+  await page.evaluate(() =>
+    window.simulator.services.queryClient.removeQueries({ queryKey: ['trips'] })
+  );
+  await captureLoadingAndError(
+    page,
+    { name: 'trip-detail', path: '/trips/*' },
+    () => openTripDetail(page)
+  );
   await captureWithText(page, /^Checked in at/, 'trip-detail-past');
 });
 
@@ -139,6 +169,11 @@ test('a later trip', async ({ openPhone }) => {
   await openTripDetail(page);
   await expect(page.getByText(/^Trip saved/)).toBeHidden();
   await captureWithText(page, 'Start now', 'trip-detail-planned');
+
+  await setOnline(page, false);
+  await pressButton(page, 'Cancel trip');
+  await pressButton(page, 'Yes, cancel it');
+  await captureWithText(page, 'on this phone', 'trip-detail-cancel-queued');
 });
 
 test('a trip that is due to leave', async ({ openPhone }) => {
@@ -146,4 +181,9 @@ test('a trip that is due to leave', async ({ openPhone }) => {
   await createTripOnServer(account, 10);
   const page = await openPhone(account);
   await captureWithText(page, 'Time to leave', 'trip-departure');
+
+  await pressButton(page, 'Trip details');
+  await pressButton(page, 'Cancel trip');
+  await pressButton(page, 'Yes, cancel it');
+  await captureWithText(page, 'Nobody was alerted', 'trip-detail-cancelled');
 });

@@ -1,17 +1,19 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { captureScreen } from '../support/capture';
+import {
+  captureLoadingAndError,
+  captureWithText,
+} from '../support/captureStates';
 import { OSTENDE_AVENUE } from '../support/contactPage';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
-import { createContact } from '../support/safety';
 import {
   createAccount,
   setServerClockOffset,
   type Account,
 } from '../support/server';
+import { createTripOnServer } from '../support/trips';
 import { createWatchedTraveller } from '../support/watching';
 
 const ORIGIN = { name: 'Place d’Armes', lat: 43.7333, lng: 7.42195 };
-const DESTINATION = { name: 'Larvotto Beach', lat: 43.7456, lng: 7.4348 };
 const DRIVE_SECONDS = 100;
 
 /** Uploads a drive that starts now, and advances the server's clock to its end. */
@@ -36,19 +38,6 @@ async function uploadDrive({ api }: Account): Promise<void> {
   });
 }
 
-async function createTrip({ api }: Account, departAt: Date, fields = {}) {
-  const { data } = await api.post('/trips', {
-    origin: ORIGIN,
-    destination: DESTINATION,
-    mode: 'drive',
-    departAt,
-    expectedArriveAt: addMinutes(departAt, 1),
-    graceMinutes: 0,
-    ...fields,
-  });
-  return `/trips/${data.id}`;
-}
-
 test('watching a share', async ({ openPhone }) => {
   const watcher = await createAccount();
   const traveller = await createWatchedTraveller(watcher);
@@ -60,12 +49,17 @@ test('watching a share', async ({ openPhone }) => {
   });
   await uploadDrive(traveller);
 
-  await pressButton(phone, /^Sofia Rossi.*Sharing until/);
+  await captureLoadingAndError(
+    phone,
+    { name: 'watching', path: '/watches/*' },
+    () => pressButton(phone, /^Sofia Rossi.*Sharing until/)
+  );
   await expect(phone.getByText('28 km/h')).toBeVisible();
   await captureScreen(phone, 'watching-share');
 
   await setServerClockOffset(600);
   await setOnline(phone, false);
+  await captureScreen(phone, 'watching-offline');
   await setOnline(phone, true);
   await expect(phone.getByText('Stale', { exact: true })).toBeVisible();
   await captureScreen(phone, 'watching-stale');
@@ -98,6 +92,9 @@ test('watching an SOS', async ({ openPhone }) => {
   await pressButton(phone, 'I’m on it');
   await expect(phone.getByText('You are on it')).toBeVisible();
   await captureScreen(phone, 'watching-sos');
+
+  await setServerClockOffset(25 * 60 * 60);
+  await captureWithText(phone, 'The alert expired', 'watching-expired');
 });
 
 test('watching an overdue trip', async ({ openPhone }) => {
@@ -106,9 +103,10 @@ test('watching an overdue trip', async ({ openPhone }) => {
   const { api } = traveller;
   const phone = await openPhone(watcher);
   const { data: drivers } = await api.get('/drivers');
-  const tripUrl = await createTrip(traveller, new Date(), {
+  const tripId = await createTripOnServer(traveller, 1, {
     driverId: drivers.items[0].id,
   });
+  const tripUrl = `/trips/${tripId}`;
   await api.post(`${tripUrl}/start`);
   await uploadDrive(traveller);
   await expect
@@ -123,53 +121,9 @@ test('watching an overdue trip', async ({ openPhone }) => {
   await api.post(`${tripUrl}/check-in`);
   await expect(phone.getByText(/^Checked in at/)).toBeVisible();
   await captureScreen(phone, 'watching-safe');
-});
 
-test('the Activity tab', async ({ openPhone }) => {
-  const account = await createAccount();
-  const { api } = account;
-  const phone = await openPhone(account);
-  await phone.getByRole('tab', { name: 'Activity' }).click();
-  await expect(phone.getByText('No past trips')).toBeVisible();
-  await captureScreen(phone, 'activity-empty');
-
-  const contact = await createContact(account, { name: 'Daniel Okafor' });
-  const pastTripUrl = await createTrip(account, new Date());
-  await api.post(`${pastTripUrl}/start`);
-  await api.post(`${pastTripUrl}/check-in`);
-  await api.post(`${await createTrip(account, new Date())}/cancel`);
-  await createTrip(account, addMinutes(Date.now(), 24 * 60));
-  await api.post('/share-sessions', {
-    viewerContactIds: [contact.id],
-    durationMinutes: 60,
-  });
-  const traveller = await createWatchedTraveller(account);
-  await traveller.api.post('/share-sessions', {
-    viewerContactIds: [traveller.contactId],
-  });
-  await expect(phone.getByText('People who chose you')).toBeVisible();
-  await expect(phone.getByText(/Cancelled/)).toBeAttached();
-  await captureScreen(phone, 'activity');
-});
-
-test('a past SOS', async ({ openPhone }) => {
-  const account = await createAccount();
-  await createContact(account);
-  const { data: alert } = await account.api.post(
-    '/panic-alerts',
-    OSTENDE_AVENUE
-  );
-  await account.api.post(`/panic-alerts/${alert.id}/resolve`);
-  const phone = await openPhone(account);
-  await phone.getByRole('tab', { name: 'Activity' }).click();
-  await phone.getByRole('radio', { name: 'SOS' }).click();
-  await pressButton(phone, /^SOS at/);
-  await expect(phone.getByText(/^Ended at/)).toBeVisible();
-  await captureScreen(phone, 'past-sos');
-
-  await pressButton(phone, 'Back to Activity');
-  await setOnline(phone, false);
-  await phone.getByRole('radio', { name: 'Received' }).click();
-  await expect(phone.getByText('No connection')).toBeVisible();
-  await captureScreen(phone, 'activity-offline');
+  await pressButton(phone, 'Stop messages from Sofia');
+  await captureScreen(phone, 'watching-opt-out-dialog');
+  await pressButton(phone, 'Stop messages');
+  await captureWithText(phone, 'Turn them back on', 'watching-opted-out');
 });

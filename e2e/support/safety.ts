@@ -1,4 +1,4 @@
-// Contacts and the SOS button, for arranging a test.
+// Contacts, permissions and the SOS button, for arranging a test.
 
 import { randomInt } from 'node:crypto';
 import type { Page } from '@playwright/test';
@@ -25,4 +25,17 @@ export async function holdSos(page: Page): Promise<void> {
   await page.mouse.down();
   await expect(page.getByRole('button', { name: 'I’m safe' })).toBeVisible();
   await page.mouse.up();
+}
+
+export async function setPermissionStatus(
+  page: Page,
+  ...nameAndStatus: Parameters<
+    typeof window.simulator.device.permissions.setStatus
+  >
+): Promise<void> {
+  await page.evaluate(async ([name, status]) => {
+    const { device, services } = window.simulator;
+    device.permissions.setStatus(name, status);
+    await services.systemStatus.refreshPermissions();
+  }, nameAndStatus);
 }

@@ -59,7 +59,8 @@ export const LARVOTTO_BEACH = {
 /** Plans a trip that leaves now, without grace, and returns its id. */
 export async function createTripOnServer(
   { api }: Account,
-  travelMinutes: number
+  travelMinutes: number,
+  fields: Partial<Schemas['TripRequest']> = {}
 ): Promise<string> {
   const { data: trip } = await api.post<Schemas['TripResponse']>('/trips', {
     origin: { name: 'Place d’Armes', lat: 43.73245, lng: 7.41962 },
@@ -68,6 +69,7 @@ export async function createTripOnServer(
     departAt: new Date(),
     expectedArriveAt: new Date(Date.now() + travelMinutes * 60_000),
     graceMinutes: 0,
+    ...fields,
   });
   return trip.id;
 }
