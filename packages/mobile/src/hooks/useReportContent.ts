@@ -33,6 +33,7 @@ export function useReportContent() {
     const reason = await feedback.showDialog({
       title: `Report this ${targetType}?`,
       message: 'Choose a reason. Nobody sees who sent the report.',
+      layout: 'list',
       options: REASONS[targetType].map(label => ({ label, value: label })),
     });
     if (reason === null) return;

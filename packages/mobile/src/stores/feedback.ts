@@ -11,12 +11,18 @@ export interface DialogOption<Value> {
   label: string;
   value: Value;
   variant?: 'primary' | 'neutral' | 'destructive';
+  /** Shown at the end of a `list` row. */
+  detail?: string;
+  /** Marks the current choice of a `list`. */
+  isSelected?: boolean;
 }
 
 export interface Dialog<Value> {
   title: string;
   message?: string;
   options: DialogOption<Value>[];
+  /** Buttons by default; `list` shows rows, for many equal choices. */
+  layout?: 'buttons' | 'list';
   cancelLabel?: string;
 }
 

@@ -11,7 +11,6 @@ const sharedColors = {
   avatarViolet: '#6747C7',
   avatarTeal: '#0B7480',
   avatarSlate: '#505D75',
-  scrim: '#00000073',
   transparent: 'transparent',
 };
 
@@ -20,6 +19,7 @@ export const lightPalette = {
   background: '#FCFCFC',
   card: '#FFFFFF',
   fill: '#F2F2F7',
+  skeleton: '#E9E9EE',
   border: '#E5E5E5',
   handle: '#C7C7CC',
   text: '#111114',
@@ -36,6 +36,7 @@ export const lightPalette = {
   warningSoft: '#FFF3DC',
   rating: '#C77700',
   floatingSurface: '#FFFFFF',
+  scrim: '#00000073',
 };
 
 export type Palette = typeof lightPalette;
@@ -46,6 +47,7 @@ export const darkPalette: Palette = {
   background: '#1C1C1E',
   card: '#242426',
   fill: '#2C2C2E',
+  skeleton: '#38383B',
   border: '#48484A',
   handle: '#636366',
   text: '#FFFFFF',
@@ -62,6 +64,7 @@ export const darkPalette: Palette = {
   warningSoft: '#3A2E18',
   rating: '#FFB840',
   floatingSurface: '#2C2C2E',
+  scrim: '#000000A6',
 };
 
 export const palettes: Record<ColorScheme, Palette> = {

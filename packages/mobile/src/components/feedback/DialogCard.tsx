@@ -1,20 +1,26 @@
-// A question above a dimmed screen, with one button per answer.
+// A question at the bottom of a dimmed screen. Its buttons never scroll out of view.
 
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
 import type { OpenDialog } from '../../stores/feedback';
-import { radii, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Column';
 import { useBackButton } from '../layout/useBackButton';
 import { AppText } from '../text/AppText';
+import { DialogOptionList } from './DialogOptionList';
 import { useAnnouncement } from './useAnnouncement';
+
+const SCRIM_ENTRANCE = FadeIn.duration(200);
+const CARD_ENTRANCE = SlideInDown.duration(200);
 
 export function DialogCard({
   title,
   message,
   options,
+  layout = 'buttons',
   cancelLabel = 'Cancel',
   onClose,
 }: OpenDialog) {
@@ -30,56 +36,77 @@ export function DialogCard({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={handleCancel}
-      style={[
-        styles.container,
-        {
-          paddingTop: insets.top,
-          paddingBottom: Math.max(insets.bottom, spacing.l),
-        },
-      ]}
+      style={[styles.container, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={handleCancel}
-        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
-      />
-      <ScrollView
-        style={[styles.card, { backgroundColor: palette.background }]}
-        contentContainerStyle={styles.content}
+      <Animated.View entering={SCRIM_ENTRANCE} style={StyleSheet.absoluteFill}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={handleCancel}
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+        />
+      </Animated.View>
+      <Animated.View
+        entering={CARD_ENTRANCE}
+        style={[
+          styles.card,
+          {
+            backgroundColor: palette.background,
+            borderColor: palette.border,
+            paddingBottom: Math.max(insets.bottom, spacing.s),
+          },
+        ]}
       >
-        <Column gap="s">
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message ? <AppText color="textSecondary">{message}</AppText> : null}
-        </Column>
-        <Column gap="s">
-          {options.map(({ label, value, variant = 'neutral' }) => (
-            <Button
-              key={label}
-              label={label}
-              variant={variant}
-              onPress={() => onClose(value)}
-            />
-          ))}
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          <Column gap="s">
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color="textSecondary">{message}</AppText>
+            ) : null}
+          </Column>
+          {layout === 'list' && (
+            <DialogOptionList options={options} onSelect={onClose} />
+          )}
+        </ScrollView>
+        <Column gap="s" style={styles.buttons}>
+          {layout === 'buttons' &&
+            options.map(({ label, value, variant = 'neutral' }) => (
+              <Button
+                key={label}
+                label={label}
+                variant={variant}
+                onPress={() => onClose(value)}
+              />
+            ))}
           <Button label={cancelLabel} variant="plain" onPress={handleCancel} />
         </Column>
-      </ScrollView>
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.m,
+  container: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+  card: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
   },
-  card: { flexGrow: 0, borderRadius: radii.sheet },
+  scroller: { flexGrow: 0 },
   content: {
-    gap: spacing.gutter,
-    padding: spacing.gutter,
+    gap: spacing.l,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.m,
   },
+  buttons: { paddingHorizontal: spacing.gutter, paddingTop: spacing.s },
 });

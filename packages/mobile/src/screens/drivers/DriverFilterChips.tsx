@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../domain/formatting';
 import { useAction } from '../../hooks/useAction';
 import {
   getDriverAreasQuery,
@@ -34,20 +35,21 @@ export function DriverFilterChips({
     const areas = await queryClient.fetchQuery(getDriverAreasQuery(http));
     // During the request the user may have gone back, or started an SOS.
     if (!navigation.isFocused()) return;
-    const choices = [
-      { label: ALL_AREAS_LABEL, area: undefined },
-      ...areas.map(({ name, driverCount }) => ({
-        label: `${name} (${driverCount})`,
-        area: name,
-      })),
-    ];
+    const buildOption = (area?: string, detail?: string) => ({
+      label: area ?? ALL_AREAS_LABEL,
+      detail,
+      value: { area },
+      isSelected: area === filter.area,
+    });
     const changes = await feedback.showDialog<ChipFilter>({
       title: 'Choose an area',
-      options: choices.map(({ label, area }) => ({
-        label,
-        value: { area },
-        variant: area === filter.area ? 'primary' : 'neutral',
-      })),
+      layout: 'list',
+      options: [
+        buildOption(),
+        ...areas.map(({ name, driverCount }) =>
+          buildOption(name, formatCount(driverCount, 'driver'))
+        ),
+      ],
     });
     if (changes) onChange(changes);
   });

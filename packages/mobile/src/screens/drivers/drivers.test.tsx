@@ -3,7 +3,7 @@ import {
   buildDriver,
   buildReview,
 } from '../../../dev/fakes/server/driverRoutes';
-import { FakeHttpError } from '../../../dev/fakes/server/FakeRouter';
+import { FakeHttpError, toPage } from '../../../dev/fakes/server/FakeRouter';
 import { FakeServer } from '../../../dev/fakes/server/FakeServer';
 import {
   advanceTime,
@@ -45,13 +45,27 @@ async function pressControl(role, name) {
 }
 
 describe('the list', () => {
+  test('areas that load after the user has left open no dialog', async () => {
+    const { server } = await openList();
+    server.addRoute('GET', '/drivers/areas', async () => {
+      await new Promise(resolve => setTimeout(resolve, 2000));
+      return toPage([]);
+    });
+    await pressButton('All areas');
+    await pressButton(/^Marco Bellini/);
+
+    await advanceTime(2000);
+
+    expect(screen.queryByText('Choose an area')).toBeNull();
+  });
+
   test('the search text and both filters go into one request', async () => {
     const { server } = await openList();
 
     await fillField('Search by name or area', ' marco ');
     await pressControl('radio', 'Van');
     await pressButton('All areas');
-    await pressButton('Monte-Carlo (1)');
+    await pressButton(/^Monte-Carlo/);
     await advanceTime(300);
 
     expect(server.getRequests('GET', '/drivers').at(-1).query).toEqual({
