@@ -53,3 +53,10 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Headings grow less than body text, as in the platforms' own type scales. */
+export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'display') return 1.4;
+  if (variant === 'headline') return 1.6;
+  return variant === 'title' ? 1.75 : 2;
+}

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     maxWidth: '100%',
   },
   chip: {
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.m + 2,
+    paddingHorizontal: spacing.m + 1,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.round,

@@ -24,12 +24,15 @@ export function FormTextField<Values extends FieldValues>({
   ...fieldProps
 }: FormTextFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name, rules });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       {...fieldProps}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      // The form focuses its first invalid field, which scrolls it into view.
+      inputRef={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       errorMessage={fieldState.error?.message}
     />
   );

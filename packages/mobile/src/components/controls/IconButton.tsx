@@ -52,6 +52,10 @@ export function IconButton({
           styles.circle,
           { width: size, height: size, backgroundColor: palette[background] },
           isFloating && styles.floating,
+          variant === 'map' && [
+            styles.outlined,
+            { borderColor: palette.border },
+          ],
         ]}
       >
         <Icon
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  outlined: { borderWidth: 1 },
   floating: { boxShadow: FLOATING_SHADOW },
 });

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -12,10 +13,9 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-// A placeholder cannot wrap, so at a larger scale it would be clipped.
-const MAX_FONT_SCALE = 1.4;
-
 export function SearchField(props: SearchFieldProps) {
+  // A placeholder cannot wrap, so large text would clip the label.
+  const placeholder = useIsLargeText() ? 'Search' : props.label;
   const clearButton = (
     <View style={styles.clearButton}>
       <IconButton
@@ -30,8 +30,7 @@ export function SearchField(props: SearchFieldProps) {
     <TextField
       isLabelHidden
       icon={Search}
-      placeholder={props.label}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholder={placeholder}
       autoCorrect={false}
       returnKeyType="search"
       accessory={props.value ? clearButton : null}

@@ -28,7 +28,7 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   return (
-    <Row gap="xs">
+    <Row style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={`Decrease ${label}`}
@@ -58,4 +58,7 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 32 } });
+const styles = StyleSheet.create({
+  stepper: { gap: 2 },
+  value: { minWidth: 32 },
+});

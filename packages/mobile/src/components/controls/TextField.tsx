@@ -26,6 +26,7 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows the length against `maxLength`. */
   hasCounter?: boolean;
   accessory?: ReactNode;
+  inputRef?: (input: { focus: () => void } | null | undefined) => void;
 }
 
 export function TextField({
@@ -36,6 +37,7 @@ export function TextField({
   errorMessage,
   hasCounter,
   accessory,
+  inputRef,
   onFocus,
   onBlur,
   style,
@@ -62,6 +64,7 @@ export function TextField({
           <Icon icon={icon} color="textSecondary" maxFontSizeMultiplier={1.4} />
         )}
         <Input
+          ref={inputRef}
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.textSecondary}
@@ -119,7 +122,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.s,
     fontFamily: fonts.regular,
     fontSize: 16,
     outlineWidth: 0,

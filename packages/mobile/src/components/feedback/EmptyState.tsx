@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Column';
+import { useIsLargeText } from '../layout/useIsLargeText';
+import { useIsNarrowPhone } from '../layout/useIsNarrowPhone';
 import { AppText } from '../text/AppText';
 import { IconCircle } from '../text/IconCircle';
 import type { NoticeProps } from './Notice';
@@ -15,11 +17,17 @@ export function EmptyState({
   tone,
   action,
 }: NoticeProps) {
+  const isNarrow = useIsNarrowPhone();
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap="l" align="center" style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={64} />
-      <Column gap="xs" style={styles.text}>
-        <AppText variant="title" align="center">
+    <Column
+      gap={isNarrow ? 'm' : 'l'}
+      align="center"
+      style={[styles.container, isNarrow && styles.narrowContainer]}
+    >
+      <IconCircle icon={icon} tone={tone} size={isNarrow ? 48 : 72} />
+      <Column gap="xs" style={[styles.text, !isLargeText && styles.shortLines]}>
+        <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
         <AppText
@@ -46,6 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xl,
   },
-  text: { width: '100%', maxWidth: 300 },
+  narrowContainer: { paddingVertical: spacing.xs },
+  text: { width: '100%' },
+  shortLines: { maxWidth: 300 },
   action: { minWidth: 180, maxWidth: '100%' },
 });

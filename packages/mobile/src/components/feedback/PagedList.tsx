@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
 import { radii, spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
+import { useScrollDivider } from '../layout/useScrollDivider';
 import { QueryContent } from './QueryContent';
 import { SkeletonRows } from './SkeletonRows';
 import { useRefreshControl } from './useRefreshControl';
@@ -30,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
+  const dividerProps = useScrollDivider();
   const items = query.data?.items ?? [];
 
   function getItemStyle(index: number) {
@@ -62,6 +64,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      {...dividerProps}
       tabIndex={0}
       data={items}
       keyExtractor={item => item.id}
@@ -71,7 +74,9 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
-        <QueryContent query={query}>{() => emptyState}</QueryContent>
+        <QueryContent query={query} skeleton={<SkeletonRows layout={layout} />}>
+          {() => emptyState}
+        </QueryContent>
       }
       ListFooterComponent={renderFooter()}
       onEndReached={handleEndReached}
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.m,
+    paddingTop: spacing.s,
   },
   header: { paddingBottom: spacing.s },
   followingCard: { marginTop: spacing.m },

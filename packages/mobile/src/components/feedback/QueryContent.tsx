@@ -10,12 +10,15 @@ interface QueryContentProps<Data> {
     refetch: () => Promise<unknown>;
   };
   skeletonRowCount?: number;
+  /** Replaces the default rows. */
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 export function QueryContent<Data>({
   query,
   skeletonRowCount,
+  skeleton = <SkeletonRows rowCount={skeletonRowCount} />,
   children,
 }: QueryContentProps<Data>) {
   if (query.data !== undefined) return children(query.data);
@@ -24,5 +27,5 @@ export function QueryContent<Data>({
       <ErrorState error={query.error} onRetry={() => void query.refetch()} />
     );
   }
-  return <SkeletonRows rowCount={skeletonRowCount} />;
+  return skeleton;
 }

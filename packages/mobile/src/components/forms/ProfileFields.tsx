@@ -1,5 +1,7 @@
 // The user's name and phone number, on the first run and in Settings.
 
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { Control } from 'react-hook-form';
 import { requireText } from '../../domain/fieldRules';
 import { fieldLimits } from '../../services/api/generated/fieldLimits';
@@ -24,6 +26,7 @@ export function ProfileFields({
         name="displayName"
         rules={{ validate: requireText('Enter your name.') }}
         label="Your name"
+        icon={UserRound}
         hint="Your contacts see it in every alert."
         autoComplete="name"
         autoCapitalize="words"
@@ -33,6 +36,7 @@ export function ProfileFields({
         control={control}
         name="phone"
         label="Your phone (optional)"
+        icon={Phone}
         hint="Alerts include it, so that contacts can call you."
         inputMode="tel"
         autoComplete="tel"

@@ -1,23 +1,46 @@
 // A screen whose content scrolls, with optional pull to refresh.
 
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { useRefreshControl } from '../feedback/useRefreshControl';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useScrollDivider } from './useScrollDivider';
 
 interface ScreenProps extends ScreenFrameProps {
+  /** Reveals content that is appended while it is set. */
+  scrollsToEnd?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
-export function Screen({ onRefresh, children, ...frameProps }: ScreenProps) {
+export function Screen({
+  scrollsToEnd,
+  onRefresh,
+  children,
+  ...frameProps
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const dividerProps = useScrollDivider();
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const paddingBottom = spacing.l + (frameProps.footer ? 0 : insets.bottom);
+
+  function handleSizeChange() {
+    if (scrollsToEnd)
+      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
+
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        {...dividerProps}
+        ref={scrollRef}
         tabIndex={0}
+        onLayout={handleSizeChange}
+        onContentSizeChange={handleSizeChange}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -33,6 +56,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.m,
+    paddingTop: spacing.s,
   },
 });

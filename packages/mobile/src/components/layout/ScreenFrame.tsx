@@ -47,14 +47,24 @@ export function ScreenFrame({
       onPress={back.onPress}
       style={styles.back}
     >
-      <Icon icon={ChevronLeft} size={26} color="accent" />
-      <AppText color="accent" weight="medium" numberOfLines={1}>
+      <Icon
+        icon={ChevronLeft}
+        size={26}
+        color="accent"
+        maxFontSizeMultiplier={1.5}
+      />
+      <AppText
+        color="accent"
+        weight="medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+      >
         {back.label ?? 'Back'}
       </AppText>
     </Touchable>
   );
   const heading = title ? (
-    <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+    <AppText role="heading" variant="display">
       {title}
     </AppText>
   ) : (
@@ -81,7 +91,11 @@ export function ScreenFrame({
       ) : null}
       <View style={styles.banners}>{isFocused && chrome?.banners}</View>
       <View style={styles.screen}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { borderColor: palette.border }]}>
+          {footer}
+        </View>
+      ) : null}
       {footer && !hasTabBar ? <View style={{ height: insets.bottom }} /> : null}
     </KeyboardAvoidingView>
   );
@@ -106,10 +120,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.s,
   },
   title: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-  banners: { paddingHorizontal: spacing.l },
+  banners: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   footer: {
     gap: spacing.s,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.m,
+    borderTopWidth: 1,
   },
 });

@@ -1,6 +1,7 @@
 // Content under an uppercase label, with an optional footnote.
 
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../text/AppText';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -20,7 +21,7 @@ export function Section({
 }: SectionProps) {
   return (
     <Column gap="s">
-      <Row justify="space-between">
+      <Row justify="space-between" wraps style={styles.heading}>
         <AppText role="heading" variant="label" color="textSecondary">
           {title}
         </AppText>
@@ -35,3 +36,5 @@ export function Section({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 } });

@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { formatRating } from '../../domain/driver';
 import { Row } from '../layout/Row';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 
@@ -14,10 +15,11 @@ interface RatingLineProps {
 }
 
 export function RatingLine({ average, details }: RatingLineProps) {
+  const isLargeText = useIsLargeText();
   const isRated = average !== null;
   return (
     <Row gap="xs" align="flex-start">
-      <View style={styles.star}>
+      <View style={isLargeText ? styles.largeStar : styles.star}>
         <Icon
           icon={Star}
           size={14}
@@ -35,4 +37,7 @@ export function RatingLine({ average, details }: RatingLineProps) {
   );
 }
 
-const styles = StyleSheet.create({ star: { marginTop: 2 } });
+const styles = StyleSheet.create({
+  star: { marginTop: 2 },
+  largeStar: { marginTop: 6 },
+});

@@ -16,6 +16,7 @@ import { Touchable } from '../controls/Touchable';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useIsNarrowPhone } from '../layout/useIsNarrowPhone';
 import { AppText } from '../text/AppText';
 import { Badge } from '../text/Badge';
@@ -36,11 +37,15 @@ function AvailabilityBadge({ tour }: { tour: Tour }) {
 export function TourCard({ tour }: { tour: Tour }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowPhone();
+  const isLargeText = useIsLargeText();
   const { id: tourId, operator } = tour;
   return (
     <Touchable onPress={() => navigation.navigate('TourDetail', { tourId })}>
       <Card style={styles.card}>
-        <TourCoverImage cover={tour.cover} thumbnailSize={isNarrow ? 64 : 88} />
+        <TourCoverImage
+          cover={tour.cover}
+          thumbnailSize={isNarrow || isLargeText ? 64 : 88}
+        />
         <Column isFlexible gap="xs">
           <AppText variant="row">{tour.title}</AppText>
           <RatingLine

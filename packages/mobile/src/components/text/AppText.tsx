@@ -5,6 +5,7 @@ import { usePalette } from '../../context/PaletteContext';
 import type { ColorName } from '../../theme/palette';
 import {
   fonts,
+  getMaxFontScale,
   typography,
   type FontWeight,
   type TextVariant,
@@ -31,7 +32,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,
