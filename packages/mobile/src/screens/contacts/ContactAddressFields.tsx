@@ -1,5 +1,8 @@
 // A contact's name, phone number and e-mail address.
 
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { Control } from 'react-hook-form';
 import { FormTextField } from '../../components/controls/FormTextField';
 import { requireText, validateEmailAddress } from '../../domain/fieldRules';
@@ -21,6 +24,7 @@ export function ContactAddressFields({
         name="name"
         rules={{ validate: requireText('Enter their name.') }}
         label="Name"
+        icon={UserRound}
         autoCapitalize="words"
         autoComplete="off"
         maxLength={limits.name.maxLength}
@@ -34,6 +38,7 @@ export function ContactAddressFields({
             contactErrorMessages.contact_address_required,
         }}
         label="Phone"
+        icon={Phone}
         hint="For another country, start with + and its code."
         inputMode="tel"
         autoComplete="off"
@@ -47,6 +52,7 @@ export function ContactAddressFields({
           deps: 'phone',
         }}
         label="E-mail"
+        icon={Mail}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"

@@ -3,6 +3,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../components/feedback/SkeletonRows';
 import { Screen } from '../../components/layout/Screen';
 import { useContacts } from '../../hooks/useContacts';
 import { AddContactButton } from './AddContactButton';
@@ -16,7 +17,7 @@ export function ContactListScreen() {
       onRefresh={query.refetch}
       footer={query.data && <AddContactButton />}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonRows layout="rows" />}>
         {contacts =>
           contacts.length > 0 ? (
             <ContactSection contacts={contacts} />

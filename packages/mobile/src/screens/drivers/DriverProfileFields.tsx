@@ -36,7 +36,7 @@ export function DriverProfileFields({
         name="area"
         rules={{ validate: requireText('Enter where you drive.') }}
         label="Area"
-        placeholder="Your town or district"
+        placeholder="Town or district"
         autoCapitalize="words"
         maxLength={limits.area.maxLength}
       />

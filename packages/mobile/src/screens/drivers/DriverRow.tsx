@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { useIsNarrowPhone } from '../../components/layout/useIsNarrowPhone';
 import { RatingLine } from '../../components/listings/RatingLine';
 import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
@@ -17,6 +18,7 @@ import { UpvoteButton } from './UpvoteButton';
 export function DriverRow({ driver }: { driver: Driver }) {
   const navigation = useNavigation();
   const photoUrl = useDriverPhotoUrl(driver);
+  const isNarrow = useIsNarrowPhone();
   return (
     <Row style={styles.row}>
       <Touchable
@@ -25,7 +27,11 @@ export function DriverRow({ driver }: { driver: Driver }) {
         }
         style={styles.button}
       >
-        <Avatar name={driver.displayName} photoUrl={photoUrl} size={48} />
+        <Avatar
+          name={driver.displayName}
+          photoUrl={photoUrl}
+          size={isNarrow ? 40 : 48}
+        />
         <Column isFlexible style={styles.text}>
           <AppText variant="row">{driver.displayName}</AppText>
           <AppText variant="detail" color="textSecondary">
@@ -49,7 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.m,
-    paddingLeft: spacing.l,
+    paddingLeft: spacing.m + 2,
     paddingVertical: spacing.m + 1,
   },
   text: { gap: 2 },

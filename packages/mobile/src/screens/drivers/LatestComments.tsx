@@ -3,6 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { TextLink } from '../../components/controls/TextLink';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../components/feedback/SkeletonRows';
+import { Card } from '../../components/layout/Card';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
@@ -27,7 +29,10 @@ export function LatestComments({ driver }: { driver: Driver }) {
       title="Latest comments"
       accessory={hasMore && <TextLink label="See all" onPress={handleSeeAll} />}
     >
-      <QueryContent query={commentsQuery} skeletonRowCount={2}>
+      <QueryContent
+        query={commentsQuery}
+        skeleton={<SkeletonRows layout="rows" rowCount={2} />}
+      >
         {({ items }) =>
           items.length > 0 ? (
             <RowGroup>
@@ -36,7 +41,11 @@ export function LatestComments({ driver }: { driver: Driver }) {
               ))}
             </RowGroup>
           ) : (
-            <AppText color="textSecondary">No comments yet.</AppText>
+            <Card>
+              <AppText color="textSecondary" align="center">
+                No comments yet.
+              </AppText>
+            </Card>
           )
         }
       </QueryContent>

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/layout/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenFrameProps } from '../../components/layout/ScreenFrame';
 import { HiddenNotice } from '../../components/listings/HiddenNotice';
+import { ListingSkeleton } from '../../components/listings/ListingSkeleton';
 import { RatingLine } from '../../components/listings/RatingLine';
 import { AppText } from '../../components/text/AppText';
 import { formatRatingCount } from '../../domain/driver';
@@ -98,7 +99,12 @@ export function MyDriverProfileScreen() {
     return <ProfileEditor {...frameProps} profile={profileQuery.data} />;
   return (
     <Screen {...frameProps}>
-      <QueryContent query={profileQuery}>{() => null}</QueryContent>
+      <QueryContent
+        query={profileQuery}
+        skeleton={<ListingSkeleton kind="driver" />}
+      >
+        {() => null}
+      </QueryContent>
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: 52,
-    padding: spacing.xs,
+    padding: 6,
     borderRadius: radii.m,
   },
 });

@@ -37,7 +37,7 @@ export function QuizRoundScreen({
         size={32}
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="row">
+      <AppText role="heading" variant="row" maxFontSizeMultiplier={1.5}>
         {question
           ? `Question ${questionIndex + 1} of ${questionCount}`
           : 'Your score'}
@@ -73,6 +73,7 @@ export function QuizRoundScreen({
     // The key starts each question scrolled to its top.
     <Screen
       key={question.id}
+      scrollsToEnd={question.answer !== null}
       header={header}
       footer={
         question.answer && (

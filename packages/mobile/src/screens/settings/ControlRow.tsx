@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   row: {
     paddingLeft: spacing.l,
     paddingRight: spacing.m,
+    columnGap: 0,
     paddingVertical: spacing.s,
     rowGap: 0,
   },

@@ -1,10 +1,14 @@
-// Each permission's status and reason, and the way to the system settings.
+// Each permission's status, why a missing one matters, and the way to the system settings.
 
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
+import { Touchable } from '../../components/controls/Touchable';
+import { Row } from '../../components/layout/Row';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Section } from '../../components/layout/Section';
+import { AppText } from '../../components/text/AppText';
 import { Badge } from '../../components/text/Badge';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -12,6 +16,7 @@ import {
   usePermission,
 } from '../../hooks/usePermission';
 import type { PermissionName } from '../../services/device/system';
+import { spacing } from '../../theme/metrics';
 
 function PermissionRow({
   name,
@@ -33,19 +38,36 @@ function PermissionRow({
     }
   }
 
+  const badge = isGranted ? (
+    <Badge label="On" tone="success" icon={Check} />
+  ) : (
+    <Badge label="Off" tone="warning" icon={TriangleAlert} />
+  );
+  const summary = (
+    <Row justify="space-between" wraps>
+      <AppText variant="row" weight="medium">
+        {title}
+      </AppText>
+      {badge}
+    </Row>
+  );
+
+  if (isGranted)
+    return (
+      <View accessible style={styles.row}>
+        {summary}
+      </View>
+    );
   return (
-    <ListRow
-      title={title}
-      subtitle={PERMISSION_EXPLANATIONS[name].message}
-      trailing={
-        isGranted ? (
-          <Badge label="On" tone="success" icon={Check} />
-        ) : (
-          <Badge label="Off" tone="warning" icon={TriangleAlert} />
-        )
-      }
-      onPress={isGranted ? undefined : handlePress}
-    />
+    <Touchable onPress={handlePress} style={styles.row}>
+      {summary}
+      <AppText variant="detail" color="textSecondary">
+        {PERMISSION_EXPLANATIONS[name].message}
+      </AppText>
+      <AppText variant="compact" weight="semiBold" color="accent">
+        Turn on
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -66,3 +88,11 @@ export function PermissionSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.s,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.m + 2,
+  },
+});

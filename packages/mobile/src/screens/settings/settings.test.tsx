@@ -58,6 +58,15 @@ test('a blocked permission leads to the system settings', async () => {
   expect(device.externalApps.openedUrls.get()).toEqual(['app-settings:']);
 });
 
+test('a missing permission says why it is needed', async () => {
+  const device = createFakeDevice();
+  device.permissions.setStatus('location', 'blocked');
+
+  await openSettings({ device });
+
+  expect(screen.getByText(/sharing need your location/)).toBeOnTheScreen();
+});
+
 test('the moderation queue is offered to moderators only', async () => {
   await openSettings();
 

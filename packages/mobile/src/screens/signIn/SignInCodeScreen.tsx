@@ -66,6 +66,7 @@ export function SignInCodeScreen({
             label="Code"
             value={field.value}
             errorMessage={fieldState.error?.message}
+            placeholder={'•'.repeat(CODE_LENGTH)}
             autoFocus
             inputMode="numeric"
             autoComplete="one-time-code"

@@ -7,7 +7,7 @@ import darkImage from '../../assets/images/sign-in-dark.png';
 import lightImage from '../../assets/images/sign-in-light.png';
 import { AppText } from '../../components/text/AppText';
 import { ColorSchemeContext, usePalette } from '../../context/PaletteContext';
-import { spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 
 const IMAGES = { light: lightImage, dark: darkImage };
 
@@ -33,7 +33,8 @@ export function SignInPicture() {
         variant="caption"
         weight="regular"
         color="textSecondary"
-        style={styles.credit}
+        allowFontScaling={false}
+        style={[styles.credit, { backgroundColor: background }]}
       >
         © OpenStreetMap
       </AppText>
@@ -48,6 +49,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.gutter,
     bottom: 0,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.s,
     fontSize: 10,
   },
 });

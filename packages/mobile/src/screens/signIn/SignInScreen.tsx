@@ -85,7 +85,7 @@ export function SignInScreen() {
               rules={{ validate: validateEmailAddress }}
               label="E-mail"
               icon={Mail}
-              placeholder="name@example.com"
+              placeholder="you@example.com"
               inputMode="email"
               autoComplete="email"
               autoCapitalize="none"
@@ -101,7 +101,7 @@ export function SignInScreen() {
               onPress={submitForm}
             />
             <AppText variant="detail" color="textSecondary" align="center">
-              We’ll e-mail you a code. No password needed.
+              No password: we’ll e-mail you a code.
             </AppText>
           </Column>
           <TextLink

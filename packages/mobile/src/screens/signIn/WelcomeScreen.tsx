@@ -11,6 +11,7 @@ import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../context/ServicesContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUpdateUser } from '../../hooks/useUpdateUser';
+import { AlertPreview } from './AlertPreview';
 
 export function WelcomeScreen() {
   const { screenRequests } = useServices();
@@ -43,6 +44,7 @@ export function WelcomeScreen() {
         If you ever need help, the people you trust should know who’s asking.
       </AppText>
       <ProfileFields control={form.control} />
+      <AlertPreview control={form.control} />
     </Screen>
   );
 }

@@ -93,3 +93,13 @@ test('a first run saves the name', async () => {
 
   expect(server.accounts.user.displayName).toBe('Ana Lopez');
 });
+
+test('a first run previews the alert with the typed name', async () => {
+  const server = new FakeServer();
+  server.accounts.user.displayName = '';
+  await renderApp({ server });
+
+  await fillField('Your name', 'Ana Lopez');
+
+  expect(screen.getByText('Ana Lopez needs help')).toBeOnTheScreen();
+});

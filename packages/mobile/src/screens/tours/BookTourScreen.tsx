@@ -5,6 +5,8 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
@@ -84,7 +86,8 @@ export function BookTourScreen({
             validatePartySize(text, tour.seats, getSeatsLeft(date)),
         }}
         label="Party size"
-        placeholder="How many people, including you"
+        icon={Users}
+        hint="How many people, including you."
         inputMode="numeric"
       />
       <FormTextField
@@ -92,7 +95,8 @@ export function BookTourScreen({
         name="pickup"
         rules={{ validate: requireText('Enter where to pick you up.') }}
         label="Pickup point"
-        placeholder="A hotel, a station or an address"
+        icon={MapPin}
+        hint="A hotel, a station or an address."
         maxLength={fieldLimits.BookingRequest.pickup.maxLength}
       />
       <AppText variant="detail" color="textSecondary">

@@ -55,7 +55,7 @@ export function BookingCard({
       <ListRow {...heading} />
       <Column gap="m" style={styles.body}>
         <Column gap="s">
-          <Row justify="space-between" wraps>
+          <Row justify="space-between" style={styles.statusRow}>
             <Fact icon={Calendar}>{formatTourDate(booking.date)}</Fact>
             <Badge {...describeBookingStatus(booking)} />
           </Row>
@@ -89,5 +89,7 @@ export function BookingCard({
 
 const styles = StyleSheet.create({
   body: { padding: spacing.l, paddingTop: spacing.m },
+  // Where both do not fit, the status goes above the facts.
+  statusRow: { flexWrap: 'wrap-reverse' },
   fact: { maxWidth: '100%' },
 });

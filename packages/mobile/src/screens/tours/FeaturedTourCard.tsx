@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
   titleRow: { rowGap: 0 },
   actions: { paddingHorizontal: spacing.l, paddingBottom: spacing.l },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 2, minWidth: 88 },
 });

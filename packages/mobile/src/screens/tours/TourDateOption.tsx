@@ -30,6 +30,7 @@ export function TourDateOption({
       aria-checked={isSelected}
       disabled={seatsLeft <= 0}
       onPress={() => onSelect(date)}
+      style={styles.option}
     >
       <Card isPadded={false} isSelected={isSelected} style={styles.card}>
         <AppText
@@ -53,11 +54,12 @@ export function TourDateOption({
 }
 
 const styles = StyleSheet.create({
+  option: { flexGrow: 1 },
   card: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.m,
+    paddingHorizontal: spacing.s,
     paddingVertical: spacing.s,
     borderRadius: radii.m,
   },
