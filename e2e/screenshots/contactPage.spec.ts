@@ -3,7 +3,7 @@ import {
   createTravellerWithContact,
   OSTENDE_AVENUE,
 } from '../support/contactPage';
-import { expect, test } from '../support/fixtures';
+import { expect, pressButton, test } from '../support/fixtures';
 import { setServerClockOffset, waitForServer } from '../support/server';
 
 test.beforeEach(() => waitForServer());
@@ -53,6 +53,9 @@ test('the page of an overdue trip', async ({ page }) => {
 
   await page.getByRole('link', { name: /Stop messages/ }).click();
   await captureScreen(page, 'contact-page-opt-out');
+
+  await pressButton(page, 'Stop all messages');
+  await captureScreen(page, 'contact-page-opted-out');
 });
 
 test('the page of an SOS without a location', async ({ page }) => {
@@ -65,4 +68,39 @@ test('the page of an SOS without a location', async ({ page }) => {
 
   await page.goto(linkUrl.slice(0, -1));
   await captureScreen(page, 'contact-page-unknown-link');
+});
+
+test('the page of an SOS', async ({ page }) => {
+  const { api, waitForLink } = await createTravellerWithContact();
+  await api.patch('/me', {
+    displayName: 'Maria-Alexandra Wolfeschlegelsteinhausen',
+  });
+  await api.post('/panic-alerts', OSTENDE_AVENUE);
+  await page.goto(await waitForLink());
+  await page.waitForLoadState('networkidle');
+  await captureScreen(page, 'contact-page-sos');
+
+  await pressButton(page, 'I’m on it');
+  await page.waitForLoadState('networkidle');
+  await page.route('**/v/*', route => route.abort());
+  await expect(page.getByText('No connection.')).toBeVisible();
+  await captureScreen(page, 'contact-page-offline');
+});
+
+test('the page of a share', async ({ page }) => {
+  const { api, contactId, waitForLink } = await createTravellerWithContact();
+  const { data: share } = await api.post('/share-sessions', {
+    viewerContactIds: [contactId],
+    durationMinutes: 60,
+  });
+  await api.post('/location-points', {
+    points: [{ ...OSTENDE_AVENUE, at: new Date(), batteryPercent: 64 }],
+  });
+  await page.goto(await waitForLink());
+  await page.waitForLoadState('networkidle');
+  await captureScreen(page, 'contact-page-share');
+
+  await api.post(`/share-sessions/${share.id}/stop`);
+  await expect(page.locator('#map')).toBeHidden();
+  await captureScreen(page, 'contact-page-share-ended');
 });

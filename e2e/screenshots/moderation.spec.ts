@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
+import testLogins from '../../packages/server/dev/test_logins.json';
 import { captureScreen } from '../support/capture';
+import { captureLoadingAndError } from '../support/captureStates';
 import { expect, pressButton, test } from '../support/fixtures';
 import { createHazard } from '../support/hazards';
+import { returnEmptyList } from '../support/requests';
 import { createAccount, signInAccount } from '../support/server';
-
-const MODERATOR_EMAIL = 'nadia@example.com';
 
 async function openQueue(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -12,7 +13,7 @@ async function openQueue(page: Page): Promise<void> {
 }
 
 test('the queue and the record of decisions', async ({ openPhone }) => {
-  const moderator = await signInAccount(MODERATOR_EMAIL);
+  const moderator = await signInAccount(testLogins.moderator.email);
   const { api } = await createAccount();
   const { notes } = await createHazard({
     type: 'other',
@@ -28,12 +29,20 @@ test('the queue and the record of decisions', async ({ openPhone }) => {
     await api.post('/reports', { targetType, targetId, reason });
   }
   const page = await openPhone(moderator);
-  await openQueue(page);
+  await captureLoadingAndError(
+    page,
+    { name: 'moderation', path: '/moderation/queue' },
+    () => openQueue(page)
+  );
   await expect(
     page.getByText('Driver profile', { exact: true }).first()
   ).toBeVisible();
   await captureScreen(page, 'moderation-queue');
 
+  await page.getByRole('button', { name: 'Remove' }).first().click();
+  await captureScreen(page, 'moderation-remove');
+
+  await pressButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Keep' }).first().click();
   await page.getByText('Everyone can see it.').click();
   await page.getByRole('radio', { name: 'Decided' }).click();
@@ -41,17 +50,14 @@ test('the queue and the record of decisions', async ({ openPhone }) => {
   await captureScreen(page, 'moderation-decisions');
 });
 
-test('the empty queue, and a failure', async ({ openPhone }) => {
-  const page = await openPhone(await signInAccount(MODERATOR_EMAIL));
-  await page.route('**/api/moderation/queue*', route =>
-    route.fulfill({ json: { items: [], nextCursor: null } })
-  );
-  await page.route('**/api/moderation/decisions*', route => route.abort());
+test('the empty queue and record', async ({ openPhone }) => {
+  const page = await openPhone(await signInAccount(testLogins.moderator.email));
+  await returnEmptyList(page, '/moderation/*');
   await openQueue(page);
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await captureScreen(page, 'moderation-empty');
 
   await page.getByRole('radio', { name: 'Decided' }).click();
-  await expect(page.getByText('No connection')).toBeVisible();
-  await captureScreen(page, 'moderation-error');
+  await expect(page.getByText('No decisions yet')).toBeVisible();
+  await captureScreen(page, 'moderation-no-decisions');
 });

@@ -1,6 +1,10 @@
 import testLogins from '../../packages/server/dev/test_logins.json';
 import { captureScreen } from '../support/capture';
-import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import {
+  captureFailedSave,
+  captureLoadingAndError,
+} from '../support/captureStates';
+import { expect, pressButton, test } from '../support/fixtures';
 import { answerQuestions } from '../support/quiz';
 import { createAccount, signInAccount } from '../support/server';
 
@@ -14,6 +18,12 @@ test('a quiz round', async ({ openPhone }) => {
   await expect(page.getByText('Question 1 of 5')).toBeVisible();
   await captureScreen(page, 'quiz-question');
 
+  await captureFailedSave(page, {
+    name: 'quiz-failed-answer',
+    path: '/quiz/rounds/*/answers/*',
+    buttonName: /^B: /,
+  });
+
   await pressButton(page, /^B: /);
   await expect(page.getByText('Correct answer')).toBeVisible();
   await captureScreen(page, 'quiz-answer');
@@ -25,12 +35,11 @@ test('a quiz round', async ({ openPhone }) => {
 
 test('the quiz history', async ({ openPhone }) => {
   const page = await openPhone(await signInAccount(testLogins.traveller.email));
-  await setOnline(page, false);
-  await pressButton(page, 'Quiz');
-  await expect(page.getByText('No connection')).toBeVisible();
-  await captureScreen(page, 'quiz-offline');
-
-  await setOnline(page, true);
+  await captureLoadingAndError(
+    page,
+    { name: 'quiz', path: '/quiz/results', includesOffline: true },
+    () => pressButton(page, 'Quiz')
+  );
   await expect(page.getByText('Best scores')).toBeVisible();
   await captureScreen(page, 'quiz-history');
 });

@@ -42,3 +42,10 @@ export async function failRequests(
   );
   return () => (isFailing = false);
 }
+
+/** Answers the requests to `path` with an empty list, which the seed data never gives. */
+export async function returnEmptyList(page: Page, path: string): Promise<void> {
+  await page.route(buildUrlPattern(path), route =>
+    route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } })
+  );
+}
