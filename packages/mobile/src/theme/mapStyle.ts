@@ -17,6 +17,9 @@ const source = 'streets';
 /** Routes, trails and traffic are drawn below this layer. */
 export const FIRST_LABEL_LAYER_ID = 'water-label';
 
+const EXTRUSION_MIN_ZOOM = 15.5;
+const DEFAULT_BUILDING_HEIGHT_METERS = 9;
+
 const MINOR_ROAD_CLASSES = [
   'street',
   'street_limited',
@@ -191,6 +194,37 @@ function buildRoadLayers(colors: MapPalette): LayerSpecification[] {
   ];
 }
 
+/** Buildings rise as the map zooms in to street level, where navigation tilts it. */
+function buildExtrusionLayer(colors: MapPalette): LayerSpecification {
+  return {
+    id: 'building-extrusion',
+    type: 'fill-extrusion',
+    source,
+    'source-layer': 'building',
+    minzoom: EXTRUSION_MIN_ZOOM,
+    // Only Mapbox Streets has these two fields.
+    filter: [
+      'all',
+      ['!=', ['get', 'extrude'], 'false'],
+      ['!=', ['get', 'underground'], 'true'],
+    ],
+    paint: {
+      'fill-extrusion-color': colors.buildingExtrusion,
+      'fill-extrusion-height': [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        EXTRUSION_MIN_ZOOM,
+        0,
+        EXTRUSION_MIN_ZOOM + 0.5,
+        ['coalesce', ['get', 'height'], DEFAULT_BUILDING_HEIGHT_METERS],
+      ],
+      // Streets stay visible behind a tall building.
+      'fill-extrusion-opacity': 0.7,
+    },
+  };
+}
+
 function buildLabelLayers(colors: MapPalette): LayerSpecification[] {
   const halo = { 'text-halo-color': colors.labelHalo, 'text-halo-width': 1.4 };
   return [
@@ -257,6 +291,7 @@ export function buildMapStyle(
     layers: [
       ...buildAreaLayers(colors),
       ...buildRoadLayers(colors),
+      buildExtrusionLayer(colors),
       ...buildLabelLayers(colors),
     ],
   };

@@ -3,11 +3,11 @@
 import { LineLayer, VectorSource, type MapView } from '@rnmapbox/maps';
 import { useMapPalette } from '../../context/PaletteContext';
 import { getLineWidth } from '../../theme/mapStyle';
-import { findTopRoadLayerId, toLayerStyle } from './mapboxStyle';
+import { findLayerIdBelowLabels, toLayerStyle } from './mapboxStyle';
 
 const SOURCE_ID = 'traffic';
 const SOURCE_LAYER_ID = 'traffic';
-const TOP_ROAD_LAYER_ID = findTopRoadLayerId();
+const LAYER_ID_BELOW_LABELS = findLayerIdBelowLabels();
 
 /** Mapbox has no event for an area without traffic data, so the tiles are queried. */
 export async function hasTrafficData(mapView: MapView): Promise<boolean> {
@@ -53,7 +53,7 @@ export function TrafficLayer() {
       <LineLayer
         id="traffic-line"
         sourceLayerID={SOURCE_LAYER_ID}
-        aboveLayerID={TOP_ROAD_LAYER_ID}
+        aboveLayerID={LAYER_ID_BELOW_LABELS}
         filter={['has', 'congestion']}
         style={style}
       />

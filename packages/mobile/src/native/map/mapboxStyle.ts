@@ -33,7 +33,7 @@ export function buildStyleJson(colorScheme: ColorScheme): string {
   return JSON.stringify(style, toMapboxValue);
 }
 
-export function findTopRoadLayerId(): string {
+export function findLayerIdBelowLabels(): string {
   const layerIds = buildMapStyle('light', STREETS_SOURCE).layers.map(
     layer => layer.id
   );
