@@ -134,9 +134,7 @@ export function MapLibreView(props: MapViewProps) {
         markers.map(marker => (
           <MapLibreMarker key={marker.id} map={map} {...marker} />
         ))}
-      <small style={{ bottom: contentInset.bottom + 10 }}>
-        © OpenStreetMap
-      </small>
+      <small style={{ bottom: contentInset.bottom + 3 }}>© OpenStreetMap</small>
     </div>
   );
 }

@@ -78,16 +78,15 @@ body {
 }
 .map small {
   position: absolute;
-  left: 16px;
-  padding: 1px 6px;
-  border-radius: 6px;
-  background: #faf9f6e6;
+  left: 20px;
   color: #45474d;
-  font: 10px/16px Inter-Medium;
+  font: 9px/12px Inter-Medium;
+  -webkit-text-stroke: 3px #faf9f6;
+  paint-order: stroke;
 }
 .map[data-color-scheme='dark'] small {
-  background: #1a2029e6;
   color: #d3dae5;
+  -webkit-text-stroke-color: #1a2029;
 }
 
 .picker {

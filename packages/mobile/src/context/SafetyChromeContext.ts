@@ -1,11 +1,12 @@
 // What every signed-in screen shows: the SOS button and the status banners.
 
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactElement } from 'react';
 
 export interface SafetyChrome {
   onSosTap: () => void;
   onSosHold: () => void;
-  banners: ReactNode;
+  /** Most urgent first, each with a key. */
+  banners: ReactElement[];
 }
 
 /** Null while signed out. */

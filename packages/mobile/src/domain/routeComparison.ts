@@ -1,12 +1,6 @@
 // How a route differs from its alternative.
 
 import { formatCount, formatList, formatTravelTime } from './formatting';
-import {
-  createRuler,
-  toCoordinates,
-  type Coordinates,
-  type Position,
-} from './geometry';
 
 export interface HazardCounts {
   potholeCount: number;
@@ -14,9 +8,6 @@ export interface HazardCounts {
   otherCount: number;
   hotspotCount: number;
 }
-
-// Fractions of a route's length. Its ends are left to the endpoint pins.
-const LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 
 export function formatHazardTotal(counts: HazardCounts): string {
   const { potholeCount, crashCount, otherCount, hotspotCount } = counts;
@@ -48,24 +39,4 @@ export function formatExtraTime(
   return minutes > fastestMinutes
     ? `+${formatTravelTime((minutes - fastestMinutes) * 60)}`
     : 'Same time';
-}
-
-/** Returns a point on `path` that is far from `otherPath`, or its middle. */
-export function findLabelPoint(
-  path: Position[],
-  otherPath?: Position[]
-): Coordinates {
-  const ruler = createRuler(path[0][1]);
-  const lengthMeters = ruler.lineDistance(path);
-  const candidates = LABEL_FRACTIONS.map(fraction => {
-    const point = ruler.along(path, fraction * lengthMeters);
-    const clearanceMeters = otherPath
-      ? ruler.distance(point, ruler.pointOnLine(otherPath, point).point)
-      : 0;
-    return { point, clearanceMeters };
-  });
-  const best = candidates.reduce((a, b) =>
-    b.clearanceMeters > a.clearanceMeters ? b : a
-  );
-  return toCoordinates(best.point);
 }

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { SafetyChromeContext } from '../context/SafetyChromeContext';
 import { useServices } from '../context/ServicesContext';
 import { usePanicTrigger } from '../screens/panic/usePanicTrigger';
-import { StatusBanners } from './StatusBanners';
+import { STATUS_BANNERS } from './statusBanners';
 
 interface RootLayoutProps extends PropsWithChildren {
   state: NavigationState;
@@ -64,9 +64,7 @@ export function RootLayout({ state, children }: RootLayoutProps): ReactElement {
 
   return (
     <SafetyChromeContext
-      value={
-        isSignedIn ? { ...panicTrigger, banners: <StatusBanners /> } : null
-      }
+      value={isSignedIn ? { ...panicTrigger, banners: STATUS_BANNERS } : null}
     >
       {children}
     </SafetyChromeContext>

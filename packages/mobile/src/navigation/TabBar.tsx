@@ -72,7 +72,12 @@ export function TabBar({
             onPress={() => handlePress(route)}
             style={styles.tab}
           >
-            <Icon icon={ICONS[route.name]} size={23} color={color} />
+            <Icon
+              icon={ICONS[route.name]}
+              size={23}
+              color={color}
+              maxFontSizeMultiplier={1}
+            />
             <AppText
               variant="caption"
               weight={isSelected ? 'semiBold' : 'medium'}

@@ -27,6 +27,9 @@ interface BannerProps {
   onPress?: () => void;
 }
 
+// Banners stack, and at a larger scale two of them cover the map.
+const MAX_FONT_SCALE = 1.4;
+
 export function Banner({
   icon,
   title,
@@ -38,7 +41,8 @@ export function Banner({
   const palette = usePalette();
   const isEmergency = tone === 'emergency';
   const backgroundColor = isEmergency ? palette.sos : palette.floatingSurface;
-  const style = [styles.banner, { backgroundColor }];
+  const borderColor = isEmergency ? palette.sos : palette.border;
+  const style = [styles.banner, { backgroundColor, borderColor }];
   const content = (
     <>
       <Icon
@@ -50,6 +54,7 @@ export function Banner({
           variant="compact"
           weight="semiBold"
           color={isEmergency ? 'onSolid' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -57,6 +62,7 @@ export function Banner({
           <AppText
             variant="detail"
             color={isEmergency ? 'onSolid' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {message}
           </AppText>
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.s,
     paddingHorizontal: spacing.m + 2,
     paddingVertical: spacing.s,
+    borderWidth: 1,
     borderRadius: radii.l,
     boxShadow: FLOATING_SHADOW,
   },

@@ -1,7 +1,7 @@
 // What floats over the map: banners, map buttons and SOS, which rides on the sheet.
 
 import { useIsFocused } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -12,7 +12,14 @@ import { useStore } from 'zustand';
 import { SafetyChromeContext } from '../../context/SafetyChromeContext';
 import { spacing } from '../../theme/metrics';
 import { SOS_BUTTON_SIZE, SosButton } from '../controls/SosButton';
-import { hasSpaceForControls, useMapScene, type MapSlotName } from './mapScene';
+import {
+  getControlsLayout,
+  getFreeHeight,
+  getTopHeight,
+  SOS_CLEARANCE,
+} from './chromeLayout';
+import { MapBannerStack } from './MapBannerStack';
+import { useMapScene, type MapSlotName } from './mapScene';
 import { getBottomPadding } from './useMapCamera';
 
 interface MapChromeProps {
@@ -28,16 +35,23 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
   const { store } = useMapScene();
   const insets = useSafeAreaInsets();
   const chrome = use(SafetyChromeContext);
-  const isFocused = useIsFocused();
-  const topHeight = useStore(store, state => state.topHeight);
+  const statusBanners = useIsFocused() && chrome ? chrome.banners : [];
+  const topHeight = useStore(store, getTopHeight);
   const bottomPadding = useStore(store, getBottomPadding);
-  const showsControls = useStore(store, hasSpaceForControls);
+  const freeHeight = useStore(store, getFreeHeight);
+  const hasControls = useStore(store, state => 'controls' in state.slots);
+  const [topSlotHeight, setTopSlotHeight] = useState(0);
   const floatingStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() }],
   }));
 
-  function handleTopLayout({ nativeEvent }: LayoutChangeEvent) {
-    store.setState({ topHeight: Math.round(nativeEvent.layout.height) });
+  const controlsLayout = getControlsLayout(freeHeight);
+  const hasControlsRow = hasControls && controlsLayout === 'row';
+  const isTopSlotHidden =
+    topSlotHeight > freeHeight - (hasControlsRow ? SOS_CLEARANCE : 0);
+
+  function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent) {
+    store.setState({ headerHeight: Math.round(nativeEvent.layout.height) });
   }
 
   return (
@@ -45,54 +59,92 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
       <View style={[styles.center, { top: topHeight, bottom: bottomPadding }]}>
         <SlotContent name="center" />
       </View>
-      <View onLayout={handleTopLayout} style={styles.top}>
-        <View style={[styles.statusBar, { height: insets.top + spacing.s }]} />
+      <View
+        onLayout={handleHeaderLayout}
+        style={[styles.header, { paddingTop: insets.top + spacing.s }]}
+      >
         <SlotContent name="header" />
-        {isFocused && chrome?.banners}
       </View>
-      <View style={styles.topRow}>
-        <View style={styles.topSlot}>
-          <SlotContent name="top" />
-        </View>
-        <View style={styles.buttons}>
-          {showsControls && <SlotContent name="controls" />}
-        </View>
+      <MapBannerStack
+        banners={[...statusBanners, <SlotContent key="slot" name="banner" />]}
+      />
+      <View
+        onLayout={event => setTopSlotHeight(event.nativeEvent.layout.height)}
+        style={[
+          styles.topSlot,
+          { top: topHeight },
+          isTopSlotHidden && styles.hidden,
+        ]}
+      >
+        <SlotContent name="top" />
       </View>
+      {controlsLayout === 'column' && (
+        <View style={[styles.controlsColumn, { top: topHeight }]}>
+          <SlotContent name="controls" />
+        </View>
+      )}
       <Animated.View style={[styles.floating, floatingStyle]}>
-        {showsControls && <SlotContent name="floating" />}
-        <SosButton variant="round" />
+        {hasControlsRow && (
+          <View style={styles.controlsRow}>
+            <SlotContent name="controls" />
+          </View>
+        )}
+        <View style={styles.sosColumn}>
+          {controlsLayout === 'column' && <SlotContent name="floating" />}
+          <SosButton variant="round" />
+        </View>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    paddingHorizontal: spacing.l,
+    pointerEvents: 'box-none',
+  },
   center: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  top: { paddingHorizontal: spacing.l, pointerEvents: 'box-none' },
-  statusBar: { pointerEvents: 'none' },
-  topRow: {
-    flexDirection: 'row',
+  header: { pointerEvents: 'box-none' },
+  topSlot: {
+    position: 'absolute',
+    left: spacing.l,
+    right: spacing.l + SOS_CLEARANCE,
     alignItems: 'flex-start',
-    gap: spacing.m,
-    paddingHorizontal: spacing.l,
     pointerEvents: 'box-none',
   },
-  topSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
-  buttons: { gap: spacing.s, pointerEvents: 'box-none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  controlsColumn: {
+    position: 'absolute',
+    right: spacing.l,
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
+  // Aligned with the top of SOS, which keeps it above the map's attribution.
+  controlsRow: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
   floating: {
     position: 'absolute',
     right: spacing.l,
     bottom: '100%',
+    flexDirection: 'row',
+    gap: spacing.m,
+    paddingBottom: spacing.m,
+    pointerEvents: 'box-none',
+  },
+  sosColumn: {
     width: SOS_BUTTON_SIZE,
     alignItems: 'center',
     gap: spacing.m,
-    paddingBottom: spacing.m,
     pointerEvents: 'box-none',
   },
 });

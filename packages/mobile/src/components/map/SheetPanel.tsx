@@ -20,6 +20,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { useBackButton } from '../layout/useBackButton';
 import { AppText } from '../text/AppText';
+import { SOS_CLEARANCE } from './chromeLayout';
 import { SheetActiveContext, useMapScene } from './mapScene';
 import {
   getSheetDetents,
@@ -46,6 +47,8 @@ interface SheetPanelProps extends PropsWithChildren {
 }
 
 const COLLAPSED_HEIGHT = 84;
+// The header does not scroll, so larger text would leave the body no room.
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function SheetPanel(props: SheetPanelProps) {
   return use(SheetActiveContext) ? <ActiveSheetPanel {...props} /> : null;
@@ -65,7 +68,10 @@ function ActiveSheetPanel({
 }: SheetPanelProps) {
   const { store } = useMapScene();
   const insets = useSafeAreaInsets();
-  const topInset = useSheetTopInset();
+  const minTopInset = useSheetTopInset();
+  const topInset = useStore(store, state =>
+    Math.max(minTopInset, state.headerHeight + SOS_CLEARANCE)
+  );
   const layoutHeight = useStore(store, state => state.layoutHeight);
   const [headerHeight, setHeaderHeight] = useState<number>();
   const [bodyHeight, setBodyHeight] = useState<number>();
@@ -117,11 +123,20 @@ function ActiveSheetPanel({
             {leading}
             <Row justify="space-between" wraps style={styles.titleRow}>
               <Column style={styles.title}>
-                <AppText role="heading" variant="title" numberOfLines={2}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {title}
                 </AppText>
                 {subtitle ? (
-                  <AppText variant="detail" color="textSecondary">
+                  <AppText
+                    variant="detail"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  >
                     {subtitle}
                   </AppText>
                 ) : null}

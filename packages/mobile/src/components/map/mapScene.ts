@@ -14,20 +14,29 @@ import type {
 import { Emitter } from '../../services/emitter';
 
 /**
- * `header`: full width, above the status banners. `top`: below them, beside
- * `controls` at the top right. `floating`: above SOS. `center`: the camera's centre.
+ * `header`: full width, above the status banners; the sheet stays below it.
+ * `banner`: after the status banners. `top`: below them, beside `controls`.
+ * `floating`: above SOS. `center`: the camera's centre.
  */
-export type MapSlotName = 'header' | 'top' | 'controls' | 'floating' | 'center';
+export type MapSlotName =
+  'header' | 'banner' | 'top' | 'controls' | 'floating' | 'center';
+
+export interface SceneOverlay extends MapOverlay {
+  /** The id of an overlay that is not drawn while this one is. */
+  replacedId?: string;
+}
 
 export interface MapSceneState {
   isReady: boolean;
   viewport: MapViewport | null;
-  overlays: Record<string, MapOverlay>;
+  overlays: Record<string, SceneOverlay>;
   markers: Record<string, MapMarker>;
   slots: Partial<Record<MapSlotName, ReactNode>>;
   layoutHeight: number;
-  /** The height that the status bar and the banners cover. */
-  topHeight: number;
+  /** The height that the status bar and the `header` slot cover. */
+  headerHeight: number;
+  /** The height of the visible banners below them. */
+  bannersHeight: number;
   /** The heights that the sheet rests at, ascending, and the one it opens to. */
   sheetDetents: { heights: [number, number, number]; initialIndex: number };
   /** The height that the sheet rests at or is moving to. */
@@ -51,7 +60,8 @@ export function createMapScene(layoutHeight: number) {
       markers: {},
       slots: {},
       layoutHeight,
-      topHeight: 0,
+      headerHeight: 0,
+      bannersHeight: 0,
       sheetDetents: {
         heights: [sheetHeight - 2, sheetHeight - 1, sheetHeight],
         initialIndex: 2,
@@ -60,18 +70,6 @@ export function createMapScene(layoutHeight: number) {
       isTrafficAvailable: null,
     })),
   };
-}
-
-// With less map between the banners and the sheet, buttons would collide with SOS.
-const MIN_HEIGHT_FOR_CONTROLS = 228;
-
-/** Whether the `controls` and `floating` slots are shown. */
-export function hasSpaceForControls({
-  layoutHeight,
-  topHeight,
-  sheetHeight,
-}: MapSceneState): boolean {
-  return layoutHeight - topHeight - sheetHeight >= MIN_HEIGHT_FOR_CONTROLS;
 }
 
 export const MapSceneContext = createContext<MapScene | null>(null);

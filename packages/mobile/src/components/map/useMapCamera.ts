@@ -7,6 +7,7 @@ import type {
   CameraTransition,
   EdgePadding,
 } from '../../services/device/map';
+import { getTopHeight } from './chromeLayout';
 import {
   SheetActiveContext,
   useMapScene,
@@ -22,18 +23,13 @@ export interface MapCamera {
 
 const TRANSITION_MS = 600;
 const MIN_VISIBLE_HEIGHT = 160;
-// The right margin clears the SOS button.
-const FIT_MARGIN = { vertical: 32, left: 40, right: 88 };
+// The right margin clears the SOS button, and the bottom one the attribution.
+const FIT_MARGIN = { top: 32, bottom: 44, left: 40, right: 100 };
 
-export function getBottomPadding({
-  layoutHeight,
-  topHeight,
-  sheetHeight,
-}: MapSceneState): number {
-  return Math.max(
-    0,
-    Math.min(sheetHeight, layoutHeight - topHeight - MIN_VISIBLE_HEIGHT)
-  );
+export function getBottomPadding(state: MapSceneState): number {
+  const maxPadding =
+    state.layoutHeight - getTopHeight(state) - MIN_VISIBLE_HEIGHT;
+  return Math.max(0, Math.min(state.sheetHeight, maxPadding));
 }
 
 /**
@@ -46,7 +42,7 @@ export function useMapCamera(): MapCamera | null {
   const isActive = use(SheetActiveContext);
   const isMotionReduced = useReducedMotion();
   const isReady = useStore(store, state => state.isReady);
-  const top = useStore(store, state => state.topHeight);
+  const top = useStore(store, getTopHeight);
   const bottom = useStore(store, getBottomPadding);
 
   return useMemo(() => {
@@ -62,13 +58,11 @@ export function useMapCamera(): MapCamera | null {
         });
       },
       fitBounds(bounds) {
-        const { vertical, left, right } = FIT_MARGIN;
         mapRef.current?.fitBounds(bounds, {
           padding: {
-            top: top + vertical,
-            bottom: bottom + vertical,
-            left,
-            right,
+            ...FIT_MARGIN,
+            top: top + FIT_MARGIN.top,
+            bottom: bottom + FIT_MARGIN.bottom,
           },
           durationMs: isMotionReduced ? 0 : TRANSITION_MS,
         });

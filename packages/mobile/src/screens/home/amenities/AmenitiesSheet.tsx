@@ -1,8 +1,9 @@
 // The nearest fuel, food, medical help and beaches. It opens over any other content.
 
 import { use, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
 import { SheetActiveContext } from '../../../components/map/mapScene';
@@ -12,6 +13,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useApproximateLocation } from '../../../hooks/useApproximateLocation';
 import type { Amenity, AmenityCategory } from '../../../services/api/routes';
 import type { SheetProps } from '../../../stores/homeSheet';
+import { spacing } from '../../../theme/metrics';
 import { PLACE_ICONS } from '../places/placeIcons';
 import { describeRoutingError } from '../route/describeRoutingError';
 import { BUS_ESTIMATE_NOTE } from '../route/tripModes';
@@ -59,9 +61,8 @@ export function AmenitiesSheet({ onClose }: SheetProps<'amenities'>) {
     }
     if (amenities.length === 0) {
       return (
-        <EmptyState
+        <Notice
           icon={PLACE_ICONS[category]}
-          tone="neutral"
           title={`No ${AMENITY_CATEGORIES[category].pluralName} nearby`}
           message="Try another category, or another way to travel."
         />
@@ -79,6 +80,23 @@ export function AmenitiesSheet({ onClose }: SheetProps<'amenities'>) {
     );
   }
 
+  // One scrolling row leaves the sheet to the list.
+  const categoryChips = (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
+    >
+      <ChipGroup
+        label="Category"
+        options={AMENITY_OPTIONS}
+        value={category}
+        onChange={setCategory}
+      />
+    </ScrollView>
+  );
+
   return (
     <>
       {isActive && origin && amenities && (
@@ -93,16 +111,16 @@ export function AmenitiesSheet({ onClose }: SheetProps<'amenities'>) {
         size="half"
         title="Amenities"
         trailing={<TripModeSwitch mode={mode} onChange={setMode} />}
+        header={categoryChips}
         onClose={onClose}
       >
-        <ChipGroup
-          label="Category"
-          options={AMENITY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
         {renderResults()}
       </SheetPanel>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chipScroller: { marginHorizontal: -spacing.gutter },
+  chips: { paddingHorizontal: spacing.gutter },
+});

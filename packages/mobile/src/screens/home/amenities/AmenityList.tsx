@@ -1,8 +1,8 @@
 // Amenities with the distance, travel time and arrival time of each.
 
 import { StyleSheet, View } from 'react-native';
-import { Column } from '../../../components/layout/Column';
 import { Divider } from '../../../components/layout/Divider';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { AppText } from '../../../components/text/AppText';
 import {
   formatClockTime,
@@ -12,6 +12,7 @@ import {
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useSetting } from '../../../hooks/useSetting';
 import type { Amenity } from '../../../services/api/routes';
+import { spacing } from '../../../theme/metrics';
 import { PLACE_ICONS } from '../places/placeIcons';
 import { PlaceRow } from '../places/PlaceRow';
 
@@ -24,6 +25,7 @@ const CLOCK_INTERVAL_MS = 15_000;
 
 export function AmenityList({ amenities, onSelect }: AmenityListProps) {
   const [units] = useSetting('units');
+  const isLargeText = useIsLargeText();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   return (
     <View role="list" aria-label="Amenities">
@@ -40,15 +42,15 @@ export function AmenityList({ amenities, onSelect }: AmenityListProps) {
               .filter(Boolean)
               .join(' · ')}
             trailing={
-              <Column align="flex-end" style={styles.times}>
-                <AppText variant="row" align="right">
+              <View style={isLargeText ? styles.timesRow : styles.timesColumn}>
+                <AppText variant="row">
                   {formatTravelTime(amenity.durationSeconds)}
                 </AppText>
-                <AppText variant="detail" color="textSecondary" align="right">
+                <AppText variant="detail" color="textSecondary">
                   Arrive{' '}
                   {formatClockTime(nowMs + amenity.durationSeconds * 1000)}
                 </AppText>
-              </Column>
+              </View>
             }
             onPress={() => onSelect(amenity)}
           />
@@ -58,4 +60,12 @@ export function AmenityList({ amenities, onSelect }: AmenityListProps) {
   );
 }
 
-const styles = StyleSheet.create({ times: { maxWidth: '36%' } });
+const styles = StyleSheet.create({
+  timesColumn: { alignItems: 'flex-end', maxWidth: '40%' },
+  timesRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.m,
+  },
+});

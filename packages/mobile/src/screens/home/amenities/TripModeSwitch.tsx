@@ -37,6 +37,7 @@ export function TripModeSwitch({ mode, onChange }: TripModeSwitchProps) {
             <Icon
               icon={TRIP_MODES[option].icon}
               size={18}
+              maxFontSizeMultiplier={1}
               color={isSelected ? 'onAccent' : 'textSecondary'}
             />
           </Touchable>

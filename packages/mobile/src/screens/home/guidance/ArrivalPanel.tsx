@@ -9,14 +9,15 @@ import { IconCircle } from '../../../components/text/IconCircle';
 import { useServices } from '../../../context/ServicesContext';
 import { useActiveTrip } from '../../../hooks/useActiveTrip';
 import type { NamedPlace } from '../../../stores/homeSheet';
-import { TripControls } from '../trip/TripControls';
+import { TripButtons } from '../trip/TripButtons';
+import { TripStatusButton } from '../trip/TripStatusButton';
 
 const ARRIVAL_ZOOM = 16.5;
 const TITLE = 'You’ve arrived';
 
 export function ArrivalPanel({ destination }: { destination: NamedPlace }) {
   const { guidance } = useServices();
-  const hasActiveTrip = useActiveTrip() !== null;
+  const trip = useActiveTrip();
   useAnnouncement(TITLE);
   return (
     <>
@@ -27,12 +28,14 @@ export function ArrivalPanel({ destination }: { destination: NamedPlace }) {
         leading={<IconCircle icon={Flag} tone="success" size={48} />}
         onClose={guidance.stopGuidance}
         footer={
-          !hasActiveTrip && (
+          trip ? (
+            <TripButtons trip={trip} />
+          ) : (
             <Button label="Done" size="large" onPress={guidance.stopGuidance} />
           )
         }
       >
-        <TripControls />
+        <TripStatusButton />
       </SheetPanel>
     </>
   );

@@ -7,15 +7,18 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Row } from '../../../components/layout/Row';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { useServices } from '../../../context/ServicesContext';
+import { useActiveTrip } from '../../../hooks/useActiveTrip';
 import type { GuidanceSession } from '../../../stores/guidanceSession';
 import { RouteStepList } from '../route/RouteStepList';
-import { TripControls } from '../trip/TripControls';
+import { TripButtons } from '../trip/TripButtons';
+import { TripStatusButton } from '../trip/TripStatusButton';
 import { DRIVING_BUTTON_SIZE } from './NavigationButtons';
 import { RemainingSummary } from './RemainingSummary';
 import { useGuidance } from './useGuidance';
 
 export function GuidancePanel({ session }: { session: GuidanceSession }) {
   const { feedback, guidance, homeSheet } = useServices();
+  const trip = useActiveTrip();
   const [showsSteps, setShowsSteps] = useState(false);
   const nextStepIndex = useGuidance(state => state.progress?.nextStepIndex);
 
@@ -55,11 +58,13 @@ export function GuidancePanel({ session }: { session: GuidanceSession }) {
 
   return (
     <SheetPanel
-      size={showsSteps ? 'half' : 'content'}
+      // The footer is out of view at the half detent.
+      size={showsSteps && !trip ? 'half' : 'content'}
       header={summaryRow}
+      footer={trip && <TripButtons trip={trip} />}
       onClose={handleBack}
     >
-      <TripControls />
+      <TripStatusButton />
       {showsSteps && (
         <RouteStepList
           steps={session.route.steps.slice(nextStepIndex)}

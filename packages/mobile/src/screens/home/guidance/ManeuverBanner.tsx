@@ -1,20 +1,18 @@
 // The next maneuver and the one after it, or why guidance is waiting.
 
 import type { LucideIcon } from 'lucide-react-native';
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/feedback/Banner';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { usePalette } from '../../../context/PaletteContext';
 import { formatDistance } from '../../../domain/formatting';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { usePermission } from '../../../hooks/usePermission';
 import { useRegion } from '../../../hooks/useRegion';
 import { useSetting } from '../../../hooks/useSetting';
 import type { RouteStep } from '../../../services/api/routes';
@@ -38,61 +36,35 @@ function getStepLabel(
 }
 
 export function ManeuverBanner({ session }: { session: GuidanceSession }) {
-  const { isGranted, ensurePermission } = usePermission('location');
   const isOnline = useIsOnline();
   const isOffRoute = useGuidance(state => state.progress?.isOffRoute);
   const isRerouting = useGuidance(state => state.isRerouting);
-  const isSignalLost = useGuidance(state => state.isSignalLost);
 
-  function renderGuidance() {
-    if (isRerouting) {
-      return (
-        <StatusCard
-          icon={RefreshCw}
-          title="Rerouting…"
-          message="Finding a new route from here"
-        />
-      );
-    }
-    if (isOffRoute) {
-      const message = isOnline
-        ? 'Head for the blue line'
-        : 'Head for the blue line. A new route needs a connection.';
-      return (
-        <StatusCard icon={RouteOff} title="Off the route" message={message} />
-      );
-    }
-    return <NextManeuver session={session} />;
+  if (isRerouting) {
+    return (
+      <StatusCard
+        icon={RefreshCw}
+        title="Rerouting…"
+        message="Finding a new route from here"
+      />
+    );
   }
-
-  return (
-    <>
-      {renderGuidance()}
-      {!isGranted && (
-        <Banner
-          icon={LocateOff}
-          tone="warning"
-          title="Location is off"
-          message="Tap to turn it on and continue."
-          onPress={ensurePermission}
-        />
-      )}
-      {isGranted && isSignalLost && (
-        <Banner
-          icon={SatelliteDish}
-          tone="warning"
-          title="Searching for GPS"
-          message="Showing your last known position."
-        />
-      )}
-    </>
-  );
+  if (isOffRoute) {
+    const message = isOnline
+      ? 'Head for the blue line'
+      : 'Head for the blue line. A new route needs a connection.';
+    return (
+      <StatusCard icon={RouteOff} title="Off the route" message={message} />
+    );
+  }
+  return <NextManeuver session={session} />;
 }
 
 function NextManeuver({ session }: { session: GuidanceSession }) {
   const palette = usePalette();
   const [units] = useSetting('units');
   const drivingSide = getDrivingSide(useRegion());
+  const isNarrow = useIsNarrowPhone();
   const progress = useGuidance(state => state.progress);
   const step = progress && session.route.steps.at(progress.nextStepIndex);
   if (!step) return null;
@@ -111,7 +83,7 @@ function NextManeuver({ session }: { session: GuidanceSession }) {
         <ManeuverIcon
           {...step}
           drivingSide={drivingSide}
-          size={56}
+          size={isNarrow ? 44 : 56}
           color="onSolid"
         />
         <Column isFlexible>
@@ -124,7 +96,7 @@ function NextManeuver({ session }: { session: GuidanceSession }) {
             {distance}
           </AppText>
           <AppText
-            variant="headline"
+            variant={isNarrow ? 'title' : 'headline'}
             weight="medium"
             color="onSolid"
             numberOfLines={2}
@@ -134,7 +106,8 @@ function NextManeuver({ session }: { session: GuidanceSession }) {
           </AppText>
         </Column>
       </Row>
-      {followingStep && (
+      {/* A small phone needs this height for the road ahead. */}
+      {followingStep && !isNarrow && (
         <Row
           accessible
           role="group"
@@ -179,13 +152,14 @@ interface StatusCardProps {
 /** Takes the maneuver's position while there is no maneuver to show. */
 function StatusCard({ icon, title, message }: StatusCardProps) {
   const backgroundColor = usePalette().banner;
+  useAnnouncement(title);
   return (
     <Row
       role="status"
       gap="l"
       style={[styles.card, styles.main, { backgroundColor }]}
     >
-      <Icon icon={icon} size={40} color="onSolid" />
+      <Icon icon={icon} size={40} color="onSolid" maxFontSizeMultiplier={1} />
       <Column isFlexible>
         <AppText
           variant="headline"
@@ -213,7 +187,7 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   main: {
-    minHeight: 96,
+    minHeight: 88,
     paddingHorizontal: spacing.l,
     paddingVertical: spacing.m,
   },

@@ -8,9 +8,10 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Row } from '../../../components/layout/Row';
 import {
-  hasSpaceForControls,
-  useMapScene,
-} from '../../../components/map/mapScene';
+  getControlsLayout,
+  getFreeHeight,
+} from '../../../components/map/chromeLayout';
+import { useMapScene } from '../../../components/map/mapScene';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { useServices } from '../../../context/ServicesContext';
 import { useSetting } from '../../../hooks/useSetting';
@@ -25,7 +26,10 @@ interface NavigationButtonsProps {
 export function NavigationButtons({ onRecentre }: NavigationButtonsProps) {
   const { homeSheet } = useServices();
   const [isVoiceOn, setIsVoiceOn] = useSetting('isVoiceOn');
-  const fitsAboveSos = useStore(useMapScene().store, hasSpaceForControls);
+  const fitsAboveSos = useStore(
+    useMapScene().store,
+    state => getControlsLayout(getFreeHeight(state)) === 'column'
+  );
   const size = fitsAboveSos ? DRIVING_BUTTON_SIZE : undefined;
 
   const buttons = (

@@ -14,6 +14,7 @@ import { NavigationButtons } from './NavigationButtons';
 import { NavigationCamera } from './NavigationCamera';
 import { NavigationPositionPin } from './NavigationPositionPin';
 import { NavigationRouteLine } from './NavigationRouteLine';
+import { PositionBanner } from './PositionBanner';
 import { useGuidance } from './useGuidance';
 
 // The next turn stays visible above the content that opens during a drive.
@@ -52,6 +53,9 @@ export function NavigationSheet() {
           <SheetActiveContext value={KINDS_WITH_BANNER.includes(topKind)}>
             <MapSlot name="header">
               <ManeuverBanner session={session} />
+            </MapSlot>
+            <MapSlot name="banner">
+              <PositionBanner />
             </MapSlot>
           </SheetActiveContext>
           <NavigationButtons

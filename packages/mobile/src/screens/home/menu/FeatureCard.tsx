@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import { IconCircle } from '../../../components/text/IconCircle';
@@ -24,17 +25,30 @@ export function FeatureCard({
   onPress,
 }: FeatureCardProps) {
   const isNarrow = useIsNarrowPhone();
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable onPress={onPress} style={styles.touchArea}>
-      <Card style={styles.card}>
-        <IconCircle icon={icon} size={36} isSolid />
-        <Column>
+    <Touchable
+      onPress={onPress}
+      style={isLargeText ? styles.fullRow : styles.halfRow}
+    >
+      <Card
+        style={[
+          styles.card,
+          isNarrow && styles.narrowCard,
+          isLargeText && styles.rowCard,
+        ]}
+      >
+        <IconCircle icon={icon} size={isNarrow ? 28 : 36} isSolid />
+        <Column style={styles.text}>
           <AppText variant={isNarrow ? 'compact' : 'row'} weight="semiBold">
             {title}
           </AppText>
-          <AppText variant="detail" color="textSecondary">
-            {subtitle}
-          </AppText>
+          {/* Without it, a small phone shows the whole menu and the map buttons. */}
+          {!isNarrow && (
+            <AppText variant="detail" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
         </Column>
       </Card>
     </Touchable>
@@ -42,8 +56,8 @@ export function FeatureCard({
 }
 
 const styles = StyleSheet.create({
-  // With large text the cards no longer fit side by side, and wrap.
-  touchArea: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  halfRow: { flex: 1 },
+  fullRow: { width: '100%' },
   card: {
     flexGrow: 1,
     gap: spacing.s,
@@ -51,4 +65,11 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.m + 2,
     paddingRight: spacing.xs,
   },
+  narrowCard: {
+    gap: spacing.xs,
+    paddingVertical: spacing.s,
+    paddingLeft: spacing.s + 2,
+  },
+  rowCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  text: { flexShrink: 1 },
 });

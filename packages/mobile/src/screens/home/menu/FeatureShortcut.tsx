@@ -3,6 +3,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import { IconCircle } from '../../../components/text/IconCircle';
 import { spacing } from '../../../theme/metrics';
@@ -13,15 +14,25 @@ interface FeatureShortcutProps {
   onPress: () => void;
 }
 
+// The four labels share one row.
+const MAX_FONT_SCALE = 1.5;
+
 export function FeatureShortcut({
   icon,
   label,
   onPress,
 }: FeatureShortcutProps) {
+  const isNarrow = useIsNarrowPhone();
   return (
     <Touchable onPress={onPress} style={styles.shortcut}>
-      <IconCircle icon={icon} size={48} />
-      <AppText variant="compact">{label}</AppText>
+      <IconCircle icon={icon} size={isNarrow ? 40 : 48} />
+      <AppText
+        variant={isNarrow ? 'detail' : 'compact'}
+        weight="medium"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {label}
+      </AppText>
     </Touchable>
   );
 }
@@ -29,7 +40,7 @@ export function FeatureShortcut({
 const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 60,
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.xs,

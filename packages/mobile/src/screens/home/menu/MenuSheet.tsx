@@ -31,7 +31,7 @@ export function MenuSheet() {
   const navigation = useNavigation();
   const { openSheet } = useServices().homeSheet;
   const { isFollowing, resumeFollowing } = useCameraFollowing();
-  const { ensurePermission } = usePermission('location');
+  const { isGranted, ensurePermission } = usePermission('location');
   useLongPressMenu();
 
   async function handleLocate() {
@@ -62,7 +62,7 @@ export function MenuSheet() {
           icon={Navigation}
           label="Show my position"
           variant="map"
-          color={isFollowing ? 'accent' : 'text'}
+          color={isFollowing && isGranted ? 'accent' : 'text'}
           onPress={handleLocate}
         />
         <IconButton

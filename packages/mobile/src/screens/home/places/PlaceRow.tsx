@@ -5,6 +5,7 @@ import {
   ListRow,
   type ListRowProps,
 } from '../../../components/controls/ListRow';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { IconCircle } from '../../../components/text/IconCircle';
 import type { Tone } from '../../../theme/palette';
 
@@ -23,14 +24,17 @@ export function PlaceRow({
   trailing = null,
   onPress,
 }: PlaceRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       isFlush
       title={name}
       subtitle={detail ?? undefined}
       leading={<IconCircle icon={icon} tone={tone} />}
-      trailing={trailing}
+      trailing={isLargeText ? null : trailing}
       onPress={onPress}
-    />
+    >
+      {isLargeText && trailing}
+    </ListRow>
   );
 }

@@ -23,7 +23,13 @@ export function DestinationPin({ id, coordinates }: DestinationPinProps) {
         aria-label="Destination"
         style={[styles.pin, { backgroundColor: cluster, borderColor: outline }]}
       >
-        <Icon icon={Flag} size={14} color="onSolid" isFilled />
+        <Icon
+          icon={Flag}
+          size={14}
+          color="onSolid"
+          isFilled
+          maxFontSizeMultiplier={1}
+        />
       </View>
     </MapPin>
   );

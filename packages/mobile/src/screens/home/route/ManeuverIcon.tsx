@@ -84,7 +84,14 @@ export function ManeuverIcon({
   const stroke = usePalette()[color];
   const symbol = SYMBOLS[maneuver];
   if ('icon' in symbol)
-    return <Icon icon={symbol.icon} size={size} color={color} />;
+    return (
+      <Icon
+        icon={symbol.icon}
+        size={size}
+        color={color}
+        maxFontSizeMultiplier={1}
+      />
+    );
 
   const isRoundabout = maneuver === 'roundabout';
   const isMirrored = isRoundabout ? drivingSide === 'left' : symbol.isMirrored;

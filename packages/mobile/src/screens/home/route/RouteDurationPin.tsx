@@ -1,4 +1,4 @@
-// A route's duration on the map. Pressing it selects the route.
+// A route's duration, beside it on the map. Pressing it selects the route.
 
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,8 @@ import { MapPin } from '../../../components/map/MapPin';
 import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../context/PaletteContext';
 import { formatTravelTime } from '../../../domain/formatting';
-import { findLabelPoint } from '../../../domain/routeComparison';
+import type { Coordinates } from '../../../domain/geometry';
+import { findLabelPlacement } from '../../../domain/routeLabel';
 import type { Route } from '../../../services/api/routes';
 import {
   FLOATING_SHADOW,
@@ -20,65 +21,85 @@ import { ROUTE_KIND_LABELS } from './RouteCard';
 interface RouteDurationPinProps {
   route: Route;
   otherRoute: Route | undefined;
+  /** The pins that the label must not cover, memoised. */
+  obstacles: Coordinates[];
   isSelected: boolean;
   onPress: () => void;
 }
 
+// From the label to its pointer.
+const FLEX_DIRECTIONS = {
+  north: 'column',
+  south: 'column-reverse',
+  west: 'row',
+  east: 'row-reverse',
+} as const;
+
+const MAX_LABEL_WIDTH = 104;
+
 export function RouteDurationPin({
   route,
   otherRoute,
+  obstacles,
   isSelected,
   onPress,
 }: RouteDurationPinProps) {
   const palette = usePalette();
-  const { coordinates, isBelow } = useMemo(() => {
-    const point = findLabelPoint(route.geometry, otherRoute?.geometry);
-    const otherPoint =
-      otherRoute && findLabelPoint(otherRoute.geometry, route.geometry);
-    // The southern label hangs below its route, so that the two never overlap.
-    return {
-      coordinates: point,
-      isBelow: otherPoint !== undefined && point.lat < otherPoint.lat,
-    };
-  }, [route, otherRoute]);
+  const { point, side } = useMemo(
+    () => findLabelPlacement(route.geometry, otherRoute?.geometry, obstacles),
+    [route, otherRoute, obstacles]
+  );
   const duration = formatTravelTime(route.durationSeconds);
+  const direction = { flexDirection: FLEX_DIRECTIONS[side] };
   const fill = {
     backgroundColor: isSelected ? palette.accent : palette.floatingSurface,
   };
   return (
-    <MapPin id={`route-duration-${route.kind}`} coordinates={coordinates}>
-      <View style={[styles.marker, isBelow && styles.reversed]}>
-        <Touchable
-          aria-label={`${ROUTE_KIND_LABELS[route.kind]}, ${duration}`}
-          onPress={onPress}
-          style={[styles.touchArea, isBelow && styles.reversed]}
-        >
-          <View style={[styles.label, fill]}>
-            <AppText
-              variant="detail"
-              weight="semiBold"
-              color={isSelected ? 'onAccent' : 'text'}
-              allowFontScaling={false}
-            >
-              {duration}
-            </AppText>
-          </View>
-          <View style={[styles.pointer, fill]} />
-        </Touchable>
+    <MapPin id={`route-duration-${route.kind}`} coordinates={point}>
+      <View style={[styles.marker, direction]}>
+        <View style={[styles.half, direction]}>
+          <Touchable
+            aria-label={`${ROUTE_KIND_LABELS[route.kind]}, ${duration}`}
+            onPress={onPress}
+            style={[styles.touchArea, direction]}
+          >
+            <View style={[styles.label, fill]}>
+              <AppText
+                variant="detail"
+                weight="semiBold"
+                color={isSelected ? 'onAccent' : 'text'}
+                allowFontScaling={false}
+                numberOfLines={1}
+              >
+                {duration}
+              </AppText>
+            </View>
+            <View style={[styles.pointer, fill]} />
+            <View style={styles.gap} />
+          </Touchable>
+        </View>
       </View>
     </MapPin>
   );
 }
 
 const styles = StyleSheet.create({
-  // The point is at the marker's centre, and the label fills one half.
-  marker: { height: 2 * MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
-  reversed: { flexDirection: 'column-reverse' },
+  // The point is at the marker's centre, and the label is in one half.
+  marker: {
+    width: 2 * MAX_LABEL_WIDTH,
+    height: 2 * MIN_TOUCH_SIZE,
+    pointerEvents: 'box-none',
+  },
+  half: {
+    flexBasis: '50%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   touchArea: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     height: MIN_TOUCH_SIZE,
-    paddingVertical: spacing.s,
   },
   label: {
     paddingHorizontal: spacing.s,
@@ -89,7 +110,8 @@ const styles = StyleSheet.create({
   pointer: {
     width: 8,
     height: 8,
-    marginVertical: -4,
+    margin: -4,
     transform: [{ rotate: '45deg' }],
   },
+  gap: { width: spacing.m, height: spacing.m },
 });

@@ -19,6 +19,8 @@ import { radii } from '../../../theme/metrics';
 import { AvoidedHazards } from './AvoidedHazards';
 import { DestinationPin } from './DestinationPin';
 import { RouteDurationPin } from './RouteDurationPin';
+import { RouteHazardLayer } from './RouteHazardLayer';
+import { useRouteHazards } from './useRouteHazards';
 import type { RoutePreview } from './useRoutePreview';
 
 interface RouteLayersProps {
@@ -60,11 +62,12 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
   const { routes, selectedRoute, selectRoute } = preview;
   const { outline, position } = useMapPalette();
   const otherRoute = routes.find(route => route !== selectedRoute);
+  const hazards = useRouteHazards(routes);
   useRouteCamera({ preview, destination });
 
   return (
     <>
-      <MapSlot name="header">
+      <MapSlot name="banner">
         <AvoidedHazards preview={preview} placement="map" />
       </MapSlot>
       <MapLine
@@ -77,6 +80,7 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
         id="route-selected"
         positions={selectedRoute?.geometry ?? EMPTY_PATH}
       />
+      {selectedRoute && <RouteHazardLayer hazards={hazards} />}
       {selectedRoute && (
         <MapPin
           id="route-origin"
@@ -98,6 +102,7 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
           key={route.kind}
           route={route}
           otherRoute={routes.find(other => other !== route)}
+          obstacles={hazards}
           isSelected={route === selectedRoute}
           onPress={() => selectRoute(route.kind)}
         />

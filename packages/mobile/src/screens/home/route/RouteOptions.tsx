@@ -35,7 +35,7 @@ export function RouteOptions({ preview }: { preview: RoutePreview }) {
 
   return (
     <Column gap="s">
-      <Row role="radiogroup" aria-label="Routes" gap="m" align="stretch">
+      <Row role="radiogroup" aria-label="Routes" align="stretch" wraps>
         {routes.map(route => (
           <RouteCard
             key={route.kind}

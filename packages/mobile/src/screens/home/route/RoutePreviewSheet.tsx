@@ -10,6 +10,7 @@ import { Button } from '../../../components/controls/Button';
 import { ListRow } from '../../../components/controls/ListRow';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
@@ -34,6 +35,7 @@ export function RoutePreviewSheet({
 }: SheetProps<'routePreview'>) {
   const { guidance, homeSheet } = useServices();
   const { ensurePermission } = usePermission('location');
+  const isLargeText = useIsLargeText();
   const [mode, setMode] = useState(initialMode);
   const [destination, setDestination] = useState(initialDestination);
   const [chosenOrigin, setChosenOrigin] = useState<NamedPlace>();
@@ -79,16 +81,20 @@ export function RoutePreviewSheet({
     });
   }
 
+  const checkInButton = (
+    <Button
+      label="Add a check-in"
+      variant="secondary"
+      icon={ShieldCheck}
+      onPress={handleAddCheckIn}
+    />
+  );
+  // With large text, a second fixed button would leave the routes no room.
   const actions = (
     <Row wraps>
-      <View style={styles.checkInButton}>
-        <Button
-          label="Add a check-in"
-          variant="secondary"
-          icon={ShieldCheck}
-          onPress={handleAddCheckIn}
-        />
-      </View>
+      {!isLargeText && (
+        <View style={styles.checkInButton}>{checkInButton}</View>
+      )}
       <View style={styles.startButton}>
         <Button
           label="Start"
@@ -121,6 +127,7 @@ export function RoutePreviewSheet({
         ) : (
           <Notice {...locationNotice} />
         )}
+        {isLargeText && checkInButton}
         <EndpointsCard
           origin={{
             name:

@@ -17,6 +17,9 @@ interface TripModeTabsProps {
   durationsByMode: Partial<Record<TripMode, number>>;
 }
 
+// Three durations such as "1 h 20 min" share one row.
+const MAX_FONT_SCALE = 1.3;
+
 export function TripModeTabs({
   mode,
   onChange,
@@ -42,12 +45,13 @@ export function TripModeTabs({
             onPress={() => onChange(tabMode)}
             style={[styles.tab, { borderColor }]}
           >
-            <Icon icon={icon} color={color} />
+            <Icon icon={icon} color={color} maxFontSizeMultiplier={1} />
             <AppText
               variant="compact"
               weight={isSelected ? 'semiBold' : 'medium'}
               color={color}
               align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {duration ?? label}
             </AppText>

@@ -20,8 +20,11 @@ const LEVELS = [
   { label: 'Severe', color: 'trafficSevere' },
 ] as const;
 
+const MAX_FONT_SCALE = 1.4;
+
 export function TrafficLegend() {
-  const backgroundColor = usePalette().floatingSurface;
+  const { floatingSurface: backgroundColor, border: borderColor } =
+    usePalette();
   const colors = useMapPalette();
   const [isTrafficOn] = useSetting('isTrafficOn');
   const isOnline = useIsOnline();
@@ -41,12 +44,17 @@ export function TrafficLegend() {
       aria-label="Traffic: green is low, yellow moderate, orange heavy and red severe"
       gap="xs"
       wraps
-      style={[styles.legend, { backgroundColor }]}
+      style={[styles.legend, { backgroundColor, borderColor }]}
     >
       {LEVELS.map(({ label, color }) => (
         <Column key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <AppText variant="caption" weight="medium" style={styles.label}>
+          <AppText
+            variant="caption"
+            weight="medium"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Column>
@@ -61,9 +69,10 @@ const styles = StyleSheet.create({
     marginBottom: spacing.s,
     padding: spacing.s + 2,
     paddingBottom: spacing.s,
+    borderWidth: 1,
     borderRadius: radii.l,
     boxShadow: FLOATING_SHADOW,
   },
   swatch: { height: 4, borderRadius: radii.round },
-  label: { paddingHorizontal: spacing.xs },
+  label: { paddingHorizontal: 2 },
 });

@@ -7,15 +7,11 @@ import { PanicBanner } from '../screens/panic/PanicBanner';
 import { TripBanner } from '../screens/trips/TripBanner';
 import { OfflineBanner } from './OfflineBanner';
 
-export function StatusBanners() {
-  return (
-    <>
-      <HazardWarningBanner />
-      <PanicBanner />
-      <IncomingAlertBanner />
-      <TripBanner />
-      <OfflineBanner />
-      <ShareStatusChip />
-    </>
-  );
-}
+export const STATUS_BANNERS = [
+  <HazardWarningBanner key="hazard" />,
+  <PanicBanner key="panic" />,
+  <IncomingAlertBanner key="incomingAlert" />,
+  <TripBanner key="trip" />,
+  <OfflineBanner key="offline" />,
+  <ShareStatusChip key="share" />,
+];

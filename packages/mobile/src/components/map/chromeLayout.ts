@@ -1,0 +1,49 @@
+// How banners and map buttons share the map above the sheet with SOS, which
+// nothing may overlap.
+
+import { spacing } from '../../theme/metrics';
+import { SOS_BUTTON_SIZE } from '../controls/SosButton';
+import type { MapSceneState } from './mapScene';
+
+/** SOS and its margin: the height of its row, and the width of its column. */
+export const SOS_CLEARANCE = SOS_BUTTON_SIZE + spacing.m;
+
+// Three map buttons above SOS.
+const MIN_HEIGHT_FOR_COLUMN = 228;
+
+export type BannerPlacement = 'fullWidth' | 'besideSos' | 'hidden';
+
+/**
+ * Places stacked banners in `availableHeight`, which ends at the sheet. One that
+ * the sheet would cut off is hidden, unless it is the first, the most urgent.
+ */
+export function getBannerPlacements(
+  bannerHeights: number[],
+  availableHeight: number
+): BannerPlacement[] {
+  let bottom = 0;
+  return bannerHeights.map(height => {
+    const isFirst = bottom === 0;
+    bottom += height;
+    if (bottom <= availableHeight - SOS_CLEARANCE) return 'fullWidth';
+    return bottom <= availableHeight || isFirst ? 'besideSos' : 'hidden';
+  });
+}
+
+/** The height of the map between the banners and the sheet. */
+export function getFreeHeight(state: MapSceneState): number {
+  return state.layoutHeight - getTopHeight(state) - state.sheetHeight;
+}
+
+/** The height that the status bar, the `header` slot and the banners cover. */
+export function getTopHeight(state: MapSceneState): number {
+  return state.headerHeight + state.bannersHeight;
+}
+
+/** Map buttons form a column above SOS, or a row beside it on a short map. */
+export function getControlsLayout(
+  freeHeight: number
+): 'column' | 'row' | 'hidden' {
+  if (freeHeight >= MIN_HEIGHT_FOR_COLUMN) return 'column';
+  return freeHeight >= SOS_CLEARANCE ? 'row' : 'hidden';
+}
