@@ -1,84 +1,17 @@
+import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/capture';
 import {
   followNavigationRoute,
   movePhone,
   previewRouteToBeach,
-  searchPlace,
 } from '../support/directions';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
-import { createAccount } from '../support/server';
+import { holdRequests } from '../support/requests';
+import { createAccount, setServerClockOffset } from '../support/server';
+import { addTripContact, startTripOnServer } from '../support/trips';
 
-test('search', async ({ openPhone }) => {
-  const page = await openPhone(await createAccount());
-  const field = page.getByRole('textbox', { name: 'Where to?' });
-  await searchPlace(page, '');
-  await captureScreen(page, 'search-first-use');
-
-  await field.fill('zzqqxx');
-  await expect(page.getByText('No places found')).toBeVisible();
-  await captureScreen(page, 'search-no-result');
-
-  await field.fill('casino');
-  const result = page.getByRole('button', { name: /^Casino/ }).first();
-  await expect(result).toBeVisible();
-  await captureScreen(page, 'search-results');
-
-  await result.click();
-  await pressButton(page, /^From: /);
-  await captureScreen(page, 'search-recent');
-
-  await pressButton(page, 'Choose on the map');
-  await expect(page.getByText('Finding the street…')).toBeHidden();
-  await captureScreen(page, 'point-picker');
-});
-
-test('route preview', async ({ openPhone }) => {
-  const page = await openPhone(await createAccount());
-  await previewRouteToBeach(page);
-  await page.getByRole('radio', { name: /^Fewer hazards/ }).click();
-  await captureScreen(page, 'route-preview');
-
-  await pressButton(page, /^Directions/);
-  await captureScreen(page, 'route-steps');
-  await pressButton(page, /^Directions/);
-
-  await page.getByRole('tab', { name: /^Walk/ }).click();
-  await captureScreen(page, 'route-walk');
-});
-
-test('route preview without a route', async ({ openPhone }) => {
-  const page = await openPhone(await createAccount());
-  await previewRouteToBeach(page);
-
-  await movePhone(page, 48.8566, 2.3522);
-  await expect(page.getByText('Outside the covered area')).toBeVisible();
-  await captureScreen(page, 'route-outside-area');
-
-  await page.route('**/api/routes', () => {});
-  await movePhone(page, 43.7275, 7.4165);
-  await expect(page.getByText('Finding routes…')).toBeVisible();
-  await captureScreen(page, 'route-loading');
-
-  await page.evaluate(() =>
-    window.simulator.device.permissions.setStatus('location', 'blocked')
-  );
-  await captureScreen(page, 'route-no-permission');
-});
-
-test('amenities', async ({ openPhone }) => {
-  const page = await openPhone(await createAccount());
-  await pressButton(page, 'Amenities');
-  await expect(page.getByRole('listitem').first()).toBeVisible();
-  await captureScreen(page, 'amenities');
-
-  await setOnline(page, false);
-  await page.getByRole('radio', { name: 'Pharmacy' }).click();
-  await expect(page.getByText('No connection')).toBeVisible();
-  await captureScreen(page, 'amenities-offline');
-});
-
-test('navigation', async ({ openPhone }) => {
-  const page = await openPhone(await createAccount());
+/** Navigates to the beach, and stops where the boulevard's pothole is announced. */
+async function navigateUntilWarning(page: Page): Promise<void> {
   await previewRouteToBeach(page);
   await pressButton(page, 'Start');
   await followNavigationRoute(page, 30, 5);
@@ -88,6 +21,12 @@ test('navigation', async ({ openPhone }) => {
     if (progress!.travelledMeters > 300) movement.stop();
     return !movement.isMoving.get();
   });
+  await expect(page.getByText('Pothole ahead', { exact: true })).toBeVisible();
+}
+
+test('navigation', async ({ openPhone }) => {
+  const page = await openPhone(await createAccount());
+  await navigateUntilWarning(page);
   await captureScreen(page, 'navigation');
 
   const summary = page.getByRole('button', { name: /^\d+ min/ });
@@ -95,11 +34,38 @@ test('navigation', async ({ openPhone }) => {
   await captureScreen(page, 'navigation-steps');
   await summary.click();
 
+  await pressButton(page, 'Amenities');
+  await expect(page.getByRole('listitem').first()).toBeVisible();
+  await captureScreen(page, 'navigation-amenities');
+  await pressButton(page, 'Close');
+
   await page.evaluate(() => window.simulator.movement.hasSignal.set(false));
-  await expect(page.getByText('Searching for GPS')).toBeVisible({
-    timeout: 20_000,
-  });
+  await expect(page.getByText('Searching for GPS')).toBeVisible();
   await captureScreen(page, 'navigation-no-gps');
+
+  await pressButton(page, 'Mute voice');
+  await page.mouse.dblclick(150, 560);
+  await page.evaluate(() =>
+    window.simulator.device.permissions.setStatus('location', 'blocked')
+  );
+  await expect(page.getByRole('button', { name: 'Recentre' })).toBeVisible();
+  await captureScreen(page, 'navigation-no-permission');
+});
+
+test('navigation during a trip', async ({ openPhone }) => {
+  const account = await createAccount();
+  await addTripContact(account);
+  await startTripOnServer(account, 20);
+  const page = await openPhone(account);
+  await navigateUntilWarning(page);
+  await captureScreen(page, 'navigation-trip');
+
+  await setServerClockOffset(20 * 60);
+  await expect(
+    page.getByRole('button', { name: /^Are you safe/ })
+  ).toBeVisible();
+  await setOnline(page, false);
+  await captureScreen(page, 'navigation-trip-overdue');
 });
 
 test('the simulator’s car display', async ({ openPhone }) => {
@@ -128,6 +94,14 @@ test('navigation off the route, and the arrival', async ({ openPhone }) => {
   await expect(page.getByText('Off the route')).toBeVisible();
   await captureScreen(page, 'navigation-off-route');
 
+  const releaseRequests = await holdRequests(page, '/routes');
+  await setOnline(page, true);
+  await movePhone(page, 43.7345, 7.4174);
+  await expect(page.getByText('Rerouting…')).toBeVisible();
+  await captureScreen(page, 'navigation-rerouting');
+  releaseRequests();
+  await expect(page.getByText('Rerouting…')).toBeHidden();
+
   await page.evaluate(() => {
     const { movement, services } = window.simulator;
     const [lng, lat] = services.guidance.store
@@ -135,7 +109,6 @@ test('navigation off the route, and the arrival', async ({ openPhone }) => {
       .session!.route.geometry.at(-1)!;
     movement.moveTo({ lat, lng });
   });
-  await setOnline(page, true);
   await expect(page.getByText('You’ve arrived')).toBeVisible();
   await captureScreen(page, 'navigation-arrived');
 });
