@@ -25,7 +25,7 @@ const dayColors = {
   park: '#CDE8BA',
   building: '#EAE7E0',
   buildingOutline: '#E1DDD4',
-  buildingExtrusion: '#F0EDE6',
+  buildingExtrusion: '#E9E5DC',
   footpath: '#E2DED5',
   tunnel: '#E7E4DD',
   minorRoad: '#FFFFFF',

@@ -287,6 +287,8 @@ export function buildMapStyle(
   const colors = mapPalettes[colorScheme];
   return {
     version: 8,
+    // By day, the default of 0.5 turns the walls of buildings dark grey.
+    light: { intensity: colorScheme === 'light' ? 0.2 : 0.5 },
     sources: { [source]: tileSource },
     layers: [
       ...buildAreaLayers(colors),

@@ -13,14 +13,15 @@ import { SafetyChromeContext } from '../../context/SafetyChromeContext';
 import { spacing } from '../../theme/metrics';
 import { SOS_BUTTON_SIZE, SosButton } from '../controls/SosButton';
 import {
+  getBottomPadding,
   getControlsLayout,
   getFreeHeight,
   getTopHeight,
+  hasControlsRow,
   SOS_CLEARANCE,
 } from './chromeLayout';
 import { MapBannerStack } from './MapBannerStack';
 import { useMapScene, type MapSlotName } from './mapScene';
-import { getBottomPadding } from './useMapCamera';
 
 interface MapChromeProps {
   /** The distance from the top of the layout to the top of the sheet. */
@@ -39,16 +40,17 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
   const topHeight = useStore(store, getTopHeight);
   const bottomPadding = useStore(store, getBottomPadding);
   const freeHeight = useStore(store, getFreeHeight);
-  const hasControls = useStore(store, state => 'controls' in state.slots);
+  const showsControlsRow = useStore(store, hasControlsRow);
   const [topSlotHeight, setTopSlotHeight] = useState(0);
   const floatingStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() }],
   }));
 
   const controlsLayout = getControlsLayout(freeHeight);
-  const hasControlsRow = hasControls && controlsLayout === 'row';
-  const isTopSlotHidden =
-    topSlotHeight > freeHeight - (hasControlsRow ? SOS_CLEARANCE : 0);
+  // On a short map, the slot must also stay above the position at its centre.
+  const maxTopSlotHeight = showsControlsRow
+    ? (freeHeight - SOS_CLEARANCE) / 2
+    : freeHeight;
 
   function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent) {
     store.setState({ headerHeight: Math.round(nativeEvent.layout.height) });
@@ -59,10 +61,8 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
       <View style={[styles.center, { top: topHeight, bottom: bottomPadding }]}>
         <SlotContent name="center" />
       </View>
-      <View
-        onLayout={handleHeaderLayout}
-        style={[styles.header, { paddingTop: insets.top + spacing.s }]}
-      >
+      <View onLayout={handleHeaderLayout} style={styles.header}>
+        <View style={[styles.statusBar, { height: insets.top + spacing.s }]} />
         <SlotContent name="header" />
       </View>
       <MapBannerStack
@@ -73,7 +73,7 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
         style={[
           styles.topSlot,
           { top: topHeight },
-          isTopSlotHidden && styles.hidden,
+          topSlotHeight > maxTopSlotHeight && styles.hidden,
         ]}
       >
         <SlotContent name="top" />
@@ -84,7 +84,7 @@ export function MapChrome({ sheetTop }: MapChromeProps) {
         </View>
       )}
       <Animated.View style={[styles.floating, floatingStyle]}>
-        {hasControlsRow && (
+        {showsControlsRow && (
           <View style={styles.controlsRow}>
             <SlotContent name="controls" />
           </View>
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   header: { pointerEvents: 'box-none' },
+  statusBar: { pointerEvents: 'none' },
   topSlot: {
     position: 'absolute',
     left: spacing.l,

@@ -10,6 +10,8 @@ export const SOS_CLEARANCE = SOS_BUTTON_SIZE + spacing.m;
 
 // Three map buttons above SOS.
 const MIN_HEIGHT_FOR_COLUMN = 228;
+// The position dot with a margin.
+const MIN_CAMERA_HEIGHT = 48;
 
 export type BannerPlacement = 'fullWidth' | 'besideSos' | 'hidden';
 
@@ -46,4 +48,20 @@ export function getControlsLayout(
 ): 'column' | 'row' | 'hidden' {
   if (freeHeight >= MIN_HEIGHT_FOR_COLUMN) return 'column';
   return freeHeight >= SOS_CLEARANCE ? 'row' : 'hidden';
+}
+
+export function hasControlsRow(state: MapSceneState): boolean {
+  return (
+    'controls' in state.slots &&
+    getControlsLayout(getFreeHeight(state)) === 'row'
+  );
+}
+
+/** The height at the bottom of the map that the camera keeps its target out of. */
+export function getBottomPadding(state: MapSceneState): number {
+  const coveredHeight =
+    state.sheetHeight + (hasControlsRow(state) ? SOS_CLEARANCE : 0);
+  const maxPadding =
+    state.layoutHeight - getTopHeight(state) - MIN_CAMERA_HEIGHT;
+  return Math.max(0, Math.min(coveredHeight, maxPadding));
 }

@@ -7,12 +7,8 @@ import type {
   CameraTransition,
   EdgePadding,
 } from '../../services/device/map';
-import { getTopHeight } from './chromeLayout';
-import {
-  SheetActiveContext,
-  useMapScene,
-  type MapSceneState,
-} from './mapScene';
+import { getBottomPadding, getTopHeight } from './chromeLayout';
+import { SheetActiveContext, useMapScene } from './mapScene';
 
 export interface MapCamera {
   /** The part of the map that neither the banners nor the sheet cover. */
@@ -22,15 +18,10 @@ export interface MapCamera {
 }
 
 const TRANSITION_MS = 600;
-const MIN_VISIBLE_HEIGHT = 160;
+// On a shorter map, bounds are fitted to this height and extend under the sheet.
+const MIN_FIT_HEIGHT = 140;
 // The right margin clears the SOS button, and the bottom one the attribution.
-const FIT_MARGIN = { top: 32, bottom: 44, left: 40, right: 100 };
-
-export function getBottomPadding(state: MapSceneState): number {
-  const maxPadding =
-    state.layoutHeight - getTopHeight(state) - MIN_VISIBLE_HEIGHT;
-  return Math.max(0, Math.min(state.sheetHeight, maxPadding));
-}
+const FIT_MARGIN = { top: 24, bottom: 36, left: 40, right: 100 };
 
 /**
  * Returns null until the map is ready, and while the caller's sheet content is
@@ -58,15 +49,16 @@ export function useMapCamera(): MapCamera | null {
         });
       },
       fitBounds(bounds) {
+        const maxBottom = store.getState().layoutHeight - top - MIN_FIT_HEIGHT;
         mapRef.current?.fitBounds(bounds, {
           padding: {
             ...FIT_MARGIN,
             top: top + FIT_MARGIN.top,
-            bottom: bottom + FIT_MARGIN.bottom,
+            bottom: Math.min(bottom, maxBottom) + FIT_MARGIN.bottom,
           },
           durationMs: isMotionReduced ? 0 : TRANSITION_MS,
         });
       },
     };
-  }, [isReady, isActive, isMotionReduced, mapRef, top, bottom]);
+  }, [isReady, isActive, isMotionReduced, store, mapRef, top, bottom]);
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { HazardIcon } from '../../components/hazards/HazardIcon';
 import { Row } from '../../components/layout/Row';
+import { useIsNarrowPhone } from '../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../components/text/AppText';
 import { formatDistance } from '../../domain/formatting';
 import { useSetting } from '../../hooks/useSetting';
@@ -17,6 +18,7 @@ const MAX_FONT_SCALE = 1.3;
 export function WarningCard({ warning }: { warning: DriveWarning }) {
   const { type, title, distanceMeters } = warning;
   const [units] = useSetting('units');
+  const isNarrow = useIsNarrowPhone();
   const distance =
     distanceMeters > 0 ? formatDistance(distanceMeters, units) : 'Here';
   // Once: a screen reader must not read every change of the distance.
@@ -26,29 +28,33 @@ export function WarningCard({ warning }: { warning: DriveWarning }) {
   return (
     <DriveCard accessible>
       <Row gap="m">
-        <HazardIcon type={type} size={44} />
-        <AppText
-          variant="title"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <AppText
-          variant="title"
-          color={type === 'crash' || type === 'hotspot' ? 'danger' : 'warning'}
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.distance}
-        >
-          {distance}
-        </AppText>
+        <HazardIcon type={type} size={isNarrow ? 36 : 44} />
+        <Row gap="xs" justify="space-between" wraps style={styles.text}>
+          <AppText
+            variant={isNarrow ? 'row' : 'title'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="title"
+            color={
+              type === 'crash' || type === 'hotspot' ? 'danger' : 'warning'
+            }
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.distance}
+          >
+            {distance}
+          </AppText>
+        </Row>
       </Row>
     </DriveCard>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  // Beside SOS, the distance wraps below the title.
+  text: { flex: 1, rowGap: 0 },
   distance: { flexShrink: 0, paddingRight: 4 },
 });

@@ -2,13 +2,18 @@
 
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { getFreeHeight } from '../../../components/map/chromeLayout';
 import { MapPin } from '../../../components/map/MapPin';
+import { useMapScene } from '../../../components/map/mapScene';
 import { PositionDot } from '../../../components/map/PositionDot';
 import { AppText } from '../../../components/text/AppText';
 import { useMapPalette, usePalette } from '../../../context/PaletteContext';
 import { radii, spacing } from '../../../theme/metrics';
 import { FIX_TRANSITION_MS } from './NavigationCamera';
 import { useGuidance } from './useGuidance';
+
+const PIN_HEIGHT = 116;
 
 /** The arrow points up the screen, so any other camera gets a plain dot. */
 export function NavigationPositionPin({
@@ -17,6 +22,10 @@ export function NavigationPositionPin({
   isHeadingUp: boolean;
 }) {
   const position = useGuidance(state => state.progress?.position);
+  const fitsStreetLabel = useStore(
+    useMapScene().store,
+    state => getFreeHeight(state) >= PIN_HEIGHT + spacing.l
+  );
   if (!position) return null;
   return (
     <MapPin
@@ -30,7 +39,7 @@ export function NavigationPositionPin({
         ) : (
           <PositionDot headingDegrees={null} />
         )}
-        {isHeadingUp && <StreetLabel />}
+        {isHeadingUp && fitsStreetLabel && <StreetLabel />}
       </View>
     </MapPin>
   );
@@ -91,7 +100,7 @@ const styles = StyleSheet.create({
   // The label lies inside the marker's bounds, to which Android clips.
   pin: {
     width: 168,
-    height: 116,
+    height: PIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -1,8 +1,13 @@
 // The time and distance that remain, and the arrival time. It opens the step list.
 
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { Row } from '../../../components/layout/Row';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import {
   formatClockTime,
   formatDistance,
@@ -25,10 +30,12 @@ export function RemainingSummary({
   onPress,
 }: RemainingSummaryProps) {
   const [units] = useSetting('units');
+  const isNarrow = useIsNarrowPhone();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   const progress = useGuidance(state => state.progress);
   if (!progress) return null;
   const { remainingMeters, remainingSeconds } = progress;
+  const hasHours = remainingSeconds >= 3600;
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -36,13 +43,21 @@ export function RemainingSummary({
       onPress={onPress}
       style={styles.summary}
     >
-      <AppText
-        variant="display"
-        isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {formatTravelTime(remainingSeconds)}
-      </AppText>
+      <Row gap="xs">
+        <AppText
+          variant={isNarrow || hasHours ? 'headline' : 'display'}
+          weight="bold"
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {formatTravelTime(remainingSeconds)}
+        </AppText>
+        <Icon
+          icon={isExpanded ? ChevronDown : ChevronUp}
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+        />
+      </Row>
       <AppText
         variant="row"
         weight="medium"

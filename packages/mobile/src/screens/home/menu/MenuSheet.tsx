@@ -11,11 +11,13 @@ import Radio from 'lucide-react-native/icons/radio';
 import Route from 'lucide-react-native/icons/route';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Row } from '../../../components/layout/Row';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
+import { useSetting } from '../../../hooks/useSetting';
 import { PotholeReviewRow } from '../hazards/PotholeReviewRow';
 import { TrafficLegend } from '../traffic/TrafficLegend';
 import { TrafficToggle } from '../traffic/TrafficToggle';
@@ -32,6 +34,8 @@ export function MenuSheet() {
   const { openSheet } = useServices().homeSheet;
   const { isFollowing, resumeFollowing } = useCameraFollowing();
   const { isGranted, ensurePermission } = usePermission('location');
+  const [isTrafficOn] = useSetting('isTrafficOn');
+  const isNarrow = useIsNarrowPhone();
   useLongPressMenu();
 
   async function handleLocate() {
@@ -53,7 +57,8 @@ export function MenuSheet() {
   return (
     <>
       <MapSlot name="top">
-        <ContactsReadyChip />
+        {/* A small phone has room for only one of the two. */}
+        {!(isNarrow && isTrafficOn) && <ContactsReadyChip />}
         <TrafficLegend />
       </MapSlot>
       <MapSlot name="controls">
