@@ -21,7 +21,7 @@ from dev.settings import DevSettings
 from dev.smtp_server import SmtpServer, run_smtp_server
 from waykeep.app import create_app
 from waykeep.core.config import Settings
-from waykeep.core.database import db
+from waykeep.core.database import close_connections
 from waykeep.dependencies import create_production_dependencies
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -131,7 +131,7 @@ def create_deployment(**environment_overrides: str) -> Iterator[Deployment]:
         stack.callback(delete_redis_keys, settings)
         app = create_app(settings, create_production_dependencies(settings))
         stack.enter_context(app.app_context())
-        stack.callback(db.engine.dispose)
+        stack.callback(close_connections)
         flask_migrate.upgrade()
         log_path = Path(data_directory) / "processes.log"
         log_path.touch()

@@ -19,6 +19,9 @@ class ApiClient(FlaskClient):
         # As in production, each request gets its own context and database session.
         with self.application.app_context():
             response = super().open(*args, **kwargs)
+            # A server closes each response once it is sent.
+            response.get_data()
+            response.close()
         if has_app_context():
             db.session.expire_all()
         return response

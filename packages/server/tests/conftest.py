@@ -17,7 +17,7 @@ from dev.settings import DevSettings
 from tests.api_client import ApiClient
 from tests.factories.accounts import UserFactory
 from waykeep.app import create_app
-from waykeep.core.database import db
+from waykeep.core.database import close_connections, db
 from waykeep.dependencies import Dependencies, create_production_dependencies
 
 
@@ -27,7 +27,7 @@ def database_url(tmp_path_factory):
         settings = DevSettings(database_url=url, data_directory=tmp_path_factory.mktemp("data"))
         with create_app(settings, create_production_dependencies(settings)).app_context():
             flask_migrate.upgrade()
-            db.engine.dispose()
+            close_connections()
         yield url
 
 
@@ -68,7 +68,7 @@ def app(settings, dependencies):
         yield app
         db.session.rollback()
         delete_all_rows()
-        db.engine.dispose()
+        close_connections()
 
 
 def delete_all_rows():

@@ -1,6 +1,4 @@
-from sqlalchemy import event
-
-from waykeep.core.database import db
+from sqlalchemy import Engine, event
 
 
 def count_queries(client, url):
@@ -10,8 +8,8 @@ def count_queries(client, url):
     def record_statement(statement, **_):
         statements.append(statement)
 
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     response = client.get(url)
-    event.remove(db.engine, "before_cursor_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
     assert response.status_code == 200
     return len(statements)

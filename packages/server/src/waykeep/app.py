@@ -11,7 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from waykeep.core.config import Settings
 from waykeep.core.connection_pool import ping_idle_connections
-from waykeep.core.database import db
+from waykeep.core.database import READ_BIND_KEY, db
 from waykeep.core.errors import register_error_handlers
 from waykeep.core.json_provider import StrictJsonProvider
 from waykeep.core.openapi import configure_openapi
@@ -44,7 +44,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     configure_task_queue(app, settings, PERIODIC_TASKS)
     register_error_handlers(app)
     Mail(app)
-    CORS(app, origins=settings.cors_origins, max_age=3600)
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins, max_age=3600)
     create_socket_server(app, settings).on_event("connect", authenticate_socket)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -58,21 +59,26 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
 
 
 def configure_database(app: APIFlask, settings: Settings) -> None:
+    url = make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+    engine_options = {
+        "pool_size": 10,
+        # The app gives up after 10 s, and retries.
+        "pool_timeout": 10,
+        # Keeps users' data out of logged exceptions.
+        "hide_parameters": True,
+        # PostGIS declares high costs, for which PostgreSQL would compile queries of a millisecond.
+        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+    }
+    read_options = {"isolation_level": "AUTOCOMMIT", "pool_reset_on_return": None}
     app.config.update(
-        SQLALCHEMY_DATABASE_URI=make_url(str(settings.database_url)).set(
-            drivername="postgresql+psycopg"
-        ),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": 10,
-            "max_overflow": 5,
-            # The app gives up after 10 s, and retries.
-            "pool_timeout": 10,
-            # Keeps users' data out of logged exceptions.
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        SQLALCHEMY_DATABASE_URI=url,
+        SQLALCHEMY_ENGINE_OPTIONS={**engine_options, "max_overflow": 5},
+        SQLALCHEMY_BINDS={
+            READ_BIND_KEY: {**engine_options, **read_options, "url": url, "max_overflow": 0}
         },
     )
     db.init_app(app)
     with app.app_context():
-        ping_idle_connections(db.engine)
+        for engine in db.engines.values():
+            ping_idle_connections(engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -10,7 +10,7 @@ from tests.factories.extracts import locate
 from tests.factories.regions import RegionFactory
 from tests.routing.town import build_town
 from waykeep.app import create_app
-from waykeep.core.database import db
+from waykeep.core.database import close_connections
 from waykeep.dependencies import create_production_dependencies
 from waykeep.features.regions.importing.importer import ImportOptions, import_region
 from waykeep.features.regions.schemas import RegionResponse
@@ -28,7 +28,7 @@ def town_region_fields(town_settings):
     with create_app(town_settings, create_production_dependencies(town_settings)).app_context():
         region = RegionResponse.model_validate(import_region(path, ImportOptions("MC")))
         delete_all_rows()
-        db.engine.dispose()
+        close_connections()
     return dict(region)
 
 

@@ -42,7 +42,10 @@ def test_valhalla_runs_on_another_native_thread(record_during_route):
 
 @pytest.mark.usefixtures("town")
 def test_no_database_connection_is_held_during_a_route(record_during_route):
-    assert record_during_route(db.engine.pool.checkedout) == 0
+    pools = [database_engine.pool for database_engine in db.engines.values()]
+    db.session.commit()
+
+    assert record_during_route(lambda: sum(pool.checkedout() for pool in pools)) == 0
 
 
 @pytest.mark.usefixtures("town")
@@ -81,11 +84,12 @@ class TestAfterImport:
 
         return run
 
-    def test_running_process_routes_on_the_new_graph(self, import_road, request_routes):
+    def test_running_process_routes_on_the_new_graph(self, import_road, request_routes, clock):
         import_road("Old Road", country_code="MC")
         request_routes(WEST_END, MAIN_STREET_EAST)
 
         import_road("New Road", country_code="MC")
+        clock.advance_time(seconds=1)
 
         (route,) = request_routes(WEST_END, MAIN_STREET_EAST)["items"]
         assert route["mainStreetName"] == "New Road"

@@ -15,6 +15,7 @@ from tests.routing.town import (
     UPPER_STREET,
     WEST_END,
 )
+from waykeep.features.routing import routes
 
 pytestmark = pytest.mark.usefixtures("town")
 
@@ -122,3 +123,10 @@ def test_unconnected_destination_has_no_route(request_routes):
 @pytest.mark.parametrize("destination", [OPEN_SEA, (0, 900_000)])
 def test_destination_far_from_every_road_is_outside_the_area(request_routes, destination, mode):
     assert request_routes(WEST_END, destination, mode)["code"] == "outside_covered_area"
+
+
+def test_account_over_the_routing_limit_is_refused(request_routes, monkeypatch):
+    monkeypatch.setattr(routes, "MAX_REQUESTS_PER_MINUTE", 1)
+    request_routes(WEST_END, MAIN_STREET_EAST)
+
+    assert request_routes(WEST_END, MAIN_STREET_EAST)["code"] == "rate_limited"

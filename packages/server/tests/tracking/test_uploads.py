@@ -146,7 +146,8 @@ def test_tracking_ends_24_hours_after_an_unresolved_alert(user_client, clock):
 def test_batch_takes_three_statements(user_client, share):
     LocationPointFactory(event=share)
     statements = []
-    sqlalchemy_event.listen(db.engine, "before_cursor_execute", lambda *_: statements.append(1))
+    for engine in db.engines.values():
+        sqlalchemy_event.listen(engine, "before_cursor_execute", lambda *_: statements.append(1))
 
     points = [build_point_json(seconds=index) for index in range(1, 21)]
     response = user_client.post("/api/location-points", json={"points": points})

@@ -3,7 +3,7 @@ import type { HttpClient } from './httpClient';
 import type { Schemas } from './types';
 
 export type Route = Schemas['RouteResponse'];
-export type RouteStep = Schemas['RouteStepResponse'];
+export type RouteStep = Schemas['RouteStep'];
 export type RouteKind = Schemas['RouteKind'];
 export type Maneuver = Schemas['Maneuver'];
 export type TripMode = Schemas['TripMode'];

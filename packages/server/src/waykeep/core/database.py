@@ -1,14 +1,13 @@
 """The SQLAlchemy extension, the declarative base and shared column types."""
 
 import enum
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable, Mapping, Sequence
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy import DateTime, Enum, MetaData, Row, Select, Text, event
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
 from waykeep.core.clock import get_current_time
@@ -40,24 +39,25 @@ class Model(DeclarativeBase):
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
+READ_BIND_KEY = "reads"
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
 
 
-@contextmanager
-def read_without_transaction() -> Iterator[None]:
-    """Decorate a frequent route that neither writes nor locks, above `auth_required`.
+def fetch_rows[*Columns](
+    statement: Select[*Columns], parameters: Mapping[str, object] | None = None
+) -> Sequence[Row[*Columns]]:
+    """Read committed rows outside the session: for frequent reads that neither write nor lock.
 
-    It saves BEGIN and ROLLBACK, and keeps psycopg's prepared statements, which a rollback discards.
-    Results are the same, because under READ COMMITTED each statement has its own snapshot.
+    It saves BEGIN, ROLLBACK and the ORM's work, keeps psycopg's prepared statements, which a
+    rollback discards, and holds a connection only while `statement` runs.
     """
-    session = db.session()
-    previous_options = session.execution_options
-    session.execution_options = previous_options.union({"isolation_level": "AUTOCOMMIT"})
-    try:
-        yield
-    finally:
-        session.close()
-        session.execution_options = previous_options
+    with db.engines[READ_BIND_KEY].connect() as connection:
+        return connection.execute(statement, parameters).all()
+
+
+def close_connections() -> None:
+    for engine in db.engines.values():
+        engine.dispose()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -11,6 +11,8 @@ WGS84_SRID = 4326
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+# In the order of GeoJSON.
+LngLat = tuple[float, float]
 
 
 class Coordinates(ApiSchema):

@@ -4,6 +4,7 @@ from typing import Any
 
 from flask import Response
 from flask.json.provider import DefaultJSONProvider
+from pydantic import BaseModel
 from pydantic_core import from_json, to_json
 
 
@@ -19,6 +20,11 @@ class StrictJsonProvider(DefaultJSONProvider):
         return super().loads(s, **kwargs) if kwargs else from_json(s or "{}")
 
     def response(self, *args: Any, **kwargs: Any) -> Response:
-        """Pydantic writes a route's coordinates several times as fast as the standard library."""
+        """Pydantic writes JSON several times as fast as the standard library."""
         body = to_json(self._prepare_response_obj(args, kwargs))
         return Response(body, mimetype=self.mimetype)
+
+
+def build_json_response(model: BaseModel) -> Response:
+    """For a large response. APIFlask would first copy `model` into dicts and lists."""
+    return Response(to_json(model, by_alias=True), mimetype="application/json")

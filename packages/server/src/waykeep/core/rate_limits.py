@@ -10,7 +10,7 @@ from collections.abc import Callable, Hashable
 from uuid import UUID
 
 from apiflask import abort
-from flask import Flask, request
+from flask import Flask, current_app, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -35,35 +35,43 @@ class RouteLimiter(Limiter):
 limiter = RouteLimiter(get_remote_address)
 
 
-class GeneralRateLimit:
-    """Counts per route and minute, for each sign-in or, without one, each client address."""
+class MinuteCounter:
+    """Counts this process's requests in the current minute."""
 
-    def __init__(self, settings: Settings, read_session_id: Callable[[str], UUID | None]) -> None:
-        self.settings = settings
-        self.read_session_id = read_session_id
+    def __init__(self) -> None:
         self.minute = 0.0
         self.request_counts: Counter[Hashable] = Counter()
 
-    def check_request(self) -> None:
+    def count_request(self, key: Hashable, max_request_count: int) -> None:
         minute, second = divmod(get_current_time().timestamp(), 60)
         if minute != self.minute:
             self.minute = minute
             self.request_counts.clear()
-
-        token = request.authorization.token if request.authorization else None
-        session_id = self.read_session_id(token) if token else None
-        key = (request.endpoint, session_id or get_remote_address())
-        factor = 1 if session_id else self.settings.address_rate_limit_factor
         self.request_counts[key] += 1
-        if self.request_counts[key] > self.settings.requests_per_minute * factor:
+        if self.request_counts[key] > max_request_count:
             abort(429, headers={"Retry-After": str(60 - int(second))})
+
+
+def enforce_process_limit(key: Hashable, requests_per_minute: int) -> None:
+    current_app.extensions["minute_counter"].count_request(key, requests_per_minute)
 
 
 def configure_rate_limits(
     app: Flask, settings: Settings, read_session_id: Callable[[str], UUID | None]
 ) -> None:
     """`read_session_id` returns the sign-in of a correctly signed token, without I/O."""
-    app.before_request(GeneralRateLimit(settings, read_session_id).check_request)
+    app.extensions["minute_counter"] = MinuteCounter()
+
+    @app.before_request
+    def enforce_general_limit() -> None:
+        """Count per route, for each sign-in or, without one, each client address."""
+        authorization = request.authorization
+        token = authorization.token if authorization else None
+        session_id = read_session_id(token) if token else None
+        factor = 1 if session_id else settings.address_rate_limit_factor
+        key = (request.endpoint, session_id or get_remote_address())
+        enforce_process_limit(key, settings.requests_per_minute * factor)
+
     app.config.update(
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS={

@@ -19,7 +19,8 @@ def log_request(response: Response) -> Response:
         "status": response.status_code,
         "duration_ms": round((time.perf_counter() - g.request_start_seconds) * 1000, 1),
     }
-    logger.info("request", extra=fields)
+    # After the response is sent, so that the client does not wait for the log.
+    response.call_on_close(lambda: logger.info("request", extra=fields))
     return response
 
 

@@ -1,7 +1,7 @@
 """The base class and shared field types of request and response schemas."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import (
     AfterValidator,
@@ -10,9 +10,13 @@ from pydantic import (
     ConfigDict,
     EmailStr,
     Field,
-    field_validator,
+    ValidationError,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import InitErrorDetails, PydanticCustomError
+
+NUL_ERROR = PydanticCustomError("nul_character", "text must not contain the NUL character")
 
 
 class ApiSchema(BaseModel):
@@ -29,12 +33,14 @@ class ApiSchema(BaseModel):
         allow_inf_nan=False,
     )
 
-    @field_validator("*")
-    @classmethod
-    def reject_nul_character(cls, value: object) -> object:
-        if isinstance(value, str) and "\0" in value:
-            raise ValueError("text must not contain the NUL character")
-        return value
+    @model_validator(mode="after")
+    def reject_nul_character(self) -> Self:
+        """One call per model: a field validator's call per field slows large responses."""
+        for name, value in vars(self).items():
+            if isinstance(value, str) and "\0" in value:
+                error = InitErrorDetails(type=NUL_ERROR, loc=(to_camel(name),), input=value)
+                raise ValidationError.from_exception_data(type(self).__name__, [error])
+        return self
 
 
 def collapse_whitespace(text: str) -> str:

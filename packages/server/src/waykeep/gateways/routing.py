@@ -7,10 +7,7 @@ from pathlib import Path
 from typing import Protocol
 from uuid import UUID
 
-from waykeep.core.geometry import Coordinates
-
-# Longitude, then latitude, as in GeoJSON.
-Position = tuple[float, float]
+from waykeep.core.geometry import Coordinates, LngLat
 
 # A route starts and ends on the nearest road, if that is within this distance.
 MAX_SNAP_DISTANCE_METERS = 1000
@@ -64,7 +61,7 @@ class RouteStep:
 class Route:
     distance_meters: float
     duration_seconds: float
-    geometry: list[Position]
+    geometry: list[LngLat]
     steps: list[RouteStep]
 
 

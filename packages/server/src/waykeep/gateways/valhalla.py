@@ -9,6 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from valhalla import ValhallaError
+from valhalla.midgard.utils import decode_polyline
 
 from waykeep.core.config import Settings
 from waykeep.core.geometry import Coordinates
@@ -23,7 +24,7 @@ from waykeep.gateways.routing import (
 )
 from waykeep.gateways.valhalla_actors import Action, ActorPool
 from waykeep.gateways.valhalla_graphs import build_graph_directory
-from waykeep.gateways.valhalla_responses import parse_matrix, parse_route, parse_shape
+from waykeep.gateways.valhalla_responses import parse_matrix, parse_route
 
 COSTINGS_BY_MODE = {TripMode.DRIVE: "auto", TripMode.BUS: "bus", TripMode.WALK: "pedestrian"}
 MAX_PENALIZED_ROAD_COUNT = 100
@@ -169,7 +170,10 @@ class ValhallaRoutingService:
         return [
             {
                 "type": "Feature",
-                "geometry": {"type": "LineString", "coordinates": parse_shape(shape)[::direction]},
+                "geometry": {
+                    "type": "LineString",
+                    "coordinates": decode_polyline(shape)[::direction],
+                },
                 "properties": {"factor": factor},
             }
             for shape, factor in list(factors_by_shape.items())[:MAX_PENALIZED_ROAD_COUNT]

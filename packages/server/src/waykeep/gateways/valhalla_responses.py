@@ -1,13 +1,13 @@
 """Conversion of Valhalla's responses."""
 
 from dataclasses import replace
-from itertools import accumulate
 from typing import Any
 
-from waykeep.core.geometry import Coordinates
-from waykeep.gateways.routing import Maneuver, Position, Route, RouteStep, TravelEstimate, TripMode
+from valhalla.midgard.utils import decode_polyline
 
-POLYLINE_UNITS_PER_DEGREE = 1_000_000
+from waykeep.core.geometry import Coordinates
+from waykeep.gateways.routing import Maneuver, Route, RouteStep, TravelEstimate, TripMode
+
 METERS_PER_KILOMETER = 1000
 # Valhalla moves a bus at the speed of a car. This is an assumed allowance for its stops.
 BUS_DURATION_FACTOR = 1.4
@@ -51,7 +51,7 @@ def parse_route(response: dict[str, Any], mode: TripMode) -> Route:
     return Route(
         distance_meters=convert_to_meters(leg["summary"]["length"]),
         duration_seconds=adjust_duration(leg["summary"]["time"], mode),
-        geometry=parse_shape(leg["shape"]),
+        geometry=decode_polyline(leg["shape"]),
         steps=steps,
     )
 
@@ -103,20 +103,3 @@ def parse_step(maneuver: dict[str, Any], mode: TripMode) -> RouteStep:
 
 def convert_to_meters(kilometers: float) -> int:
     return round(kilometers * METERS_PER_KILOMETER)
-
-
-def parse_shape(shape: str) -> list[Position]:
-    """Decode an encoded polyline: zigzag varints of alternating latitude and longitude deltas."""
-    deltas = []
-    value = shift = 0
-    for byte in shape.encode():
-        chunk = byte - 63
-        value |= (chunk & 0x1F) << shift
-        shift += 5
-        if chunk < 0x20:
-            deltas.append(~(value >> 1) if value & 1 else value >> 1)
-            value = shift = 0
-    return [
-        (lng / POLYLINE_UNITS_PER_DEGREE, lat / POLYLINE_UNITS_PER_DEGREE)
-        for lat, lng in zip(accumulate(deltas[::2]), accumulate(deltas[1::2]), strict=True)
-    ]

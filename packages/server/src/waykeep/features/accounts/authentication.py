@@ -6,15 +6,16 @@ from apiflask import HTTPTokenAuth
 from flask_socketio import join_room
 
 from waykeep.features.accounts.events import get_session_room
-from waykeep.features.accounts.models import AuthSession, User
+from waykeep.features.accounts.models import User
 from waykeep.features.accounts.service import find_auth_session
+from waykeep.features.accounts.verified_sessions import VerifiedSession
 
 token_auth = HTTPTokenAuth()
 token_auth.verify_token(find_auth_session)
 
 
-def get_current_session() -> AuthSession:
-    return cast(AuthSession, token_auth.current_user)
+def get_current_session() -> VerifiedSession:
+    return cast(VerifiedSession, token_auth.current_user)
 
 
 def get_current_user() -> User:

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from waykeep.core.database import CreationTime, Model, UuidPrimaryKey
 
@@ -28,8 +28,6 @@ class AuthSession(Model):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     created_at: Mapped[CreationTime]
-
-    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 
 
 class SignInCode(Model):

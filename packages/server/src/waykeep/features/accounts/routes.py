@@ -1,6 +1,5 @@
 from apiflask import APIBlueprint, EmptySchema
 
-from waykeep.core.database import read_without_transaction
 from waykeep.core.rate_limits import build_address_limit, limiter
 from waykeep.features.accounts import deletion, service, sign_in_codes
 from waykeep.features.accounts.authentication import (
@@ -52,7 +51,6 @@ def sign_out_other_sessions() -> None:
 
 
 @blueprint.get("/me")
-@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.output(UserResponse)
 def get_user() -> User:

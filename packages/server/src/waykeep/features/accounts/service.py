@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waykeep.core.config import get_settings
@@ -15,11 +15,10 @@ from waykeep.features.accounts.events import disconnect_sockets
 from waykeep.features.accounts.models import AuthSession, User
 from waykeep.features.accounts.schemas import SignInResponse, UserResponse, UserUpdateRequest
 from waykeep.features.accounts.sign_in_codes import consume_sign_in_code
+from waykeep.features.accounts.verified_sessions import VerifiedSession, verify_session
 from waykeep.features.regions.phone_numbers import normalize_phone_number
 
 TOKEN_ALGORITHM = "HS256"
-# Built once, because every request runs it.
-SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def sign_in(email: str, code: str) -> SignInResponse:
@@ -56,17 +55,17 @@ def decode_token(token: str, secret_key: SecretStr) -> UUID:
     return UUID(jwt.decode(token, build_token_key(secret_key), [TOKEN_ALGORITHM])["sid"])
 
 
-def find_auth_session(token: str) -> AuthSession | None:
+def find_auth_session(token: str) -> VerifiedSession | None:
     session_id = read_session_id(token)
-    return db.session.scalar(SELECT_AUTH_SESSION, {"id": session_id}) if session_id else None
+    return verify_session(session_id) if session_id else None
 
 
-def sign_out(auth_session: AuthSession) -> None:
+def sign_out(auth_session: VerifiedSession) -> None:
     revoke_sessions(AuthSession.id == auth_session.id)
     db.session.commit()
 
 
-def sign_out_other_sessions(auth_session: AuthSession) -> None:
+def sign_out_other_sessions(auth_session: VerifiedSession) -> None:
     revoke_sessions(AuthSession.user_id == auth_session.user_id, AuthSession.id != auth_session.id)
     db.session.commit()
 

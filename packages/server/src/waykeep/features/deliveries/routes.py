@@ -26,11 +26,11 @@ def resend_delivery(delivery_id: UUID) -> Delivery:
 @blueprint.input(DeviceTokenRequest)
 @blueprint.output(EmptySchema, status_code=204)
 def register_device_token(json_data: DeviceTokenRequest) -> None:
-    service.register_device_token(get_current_session(), json_data)
+    service.register_device_token(get_current_session().id, json_data)
 
 
 @blueprint.delete("/me/device-token")
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_device_token() -> None:
-    service.delete_device_token(get_current_session())
+    service.delete_device_token(get_current_session().id)

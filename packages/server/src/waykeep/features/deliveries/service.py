@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager
 from waykeep.core.clock import get_current_time
 from waykeep.core.database import db
 from waykeep.core.errors import NotFoundError
-from waykeep.features.accounts.models import AuthSession, User
+from waykeep.features.accounts.models import User
 from waykeep.features.deliveries.models import Delivery, DeliveryState, DeviceToken
 from waykeep.features.deliveries.queue import wake_sender_after_commit
 from waykeep.features.deliveries.schemas import (
@@ -63,10 +63,10 @@ def resend_delivery(user: User, delivery_id: UUID) -> Delivery:
     return delivery
 
 
-def register_device_token(auth_session: AuthSession, request: DeviceTokenRequest) -> None:
+def register_device_token(session_id: UUID, request: DeviceTokenRequest) -> None:
     """Replace the sign-in's token. A token that an earlier sign-in registered moves to this one."""
-    db.session.execute(delete(DeviceToken).where(DeviceToken.session_id == auth_session.id))
-    values = {"session_id": auth_session.id, "platform": request.platform}
+    db.session.execute(delete(DeviceToken).where(DeviceToken.session_id == session_id))
+    values = {"session_id": session_id, "platform": request.platform}
     db.session.execute(
         insert(DeviceToken)
         .values(token=request.token, **values)
@@ -75,6 +75,6 @@ def register_device_token(auth_session: AuthSession, request: DeviceTokenRequest
     db.session.commit()
 
 
-def delete_device_token(auth_session: AuthSession) -> None:
-    db.session.execute(delete(DeviceToken).where(DeviceToken.session_id == auth_session.id))
+def delete_device_token(session_id: UUID) -> None:
+    db.session.execute(delete(DeviceToken).where(DeviceToken.session_id == session_id))
     db.session.commit()

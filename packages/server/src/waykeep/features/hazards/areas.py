@@ -4,23 +4,31 @@ The conditions take bound parameters, because building a statement costs more th
 """
 
 import math
+import struct
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import chain
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Double, Text, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Double, LargeBinary, bindparam, func, or_, select
 
 from waykeep.core.distance import METERS_PER_DEGREE, Position
-from waykeep.core.geometry import WGS84_SRID
+from waykeep.core.geometry import WGS84_SRID, LngLat
 from waykeep.features.hazards.models import LocationColumns
 
 # PostGIS then measures on a sphere, as calculate_distance_meters does.
 USE_SPHEROID = False
 # A short section has a small bounding box, which makes the spatial index selective.
 SEGMENTS_PER_SECTION = 16
-PATH_SECTIONS = select(
-    func.ST_GeogFromText(func.unnest(bindparam("lines", type_=ARRAY(Text)))).label("line")
-).subquery()
+# The subquery hides the parameter from the planner, which would otherwise plan each execution.
+PATH_WKB = select(bindparam("path_wkb", type_=LargeBinary)).scalar_subquery()
+PATH_LINES = func.ST_Dump(func.ST_GeomFromWKB(PATH_WKB, WGS84_SRID)).table_valued("geom")
+PATH_SECTIONS = select(func.geography(PATH_LINES.c.geom).label("line")).cte("path_sections")
+# Byte order, geometry type and element count.
+WKB_HEADER = struct.Struct("<BII")
+WKB_LITTLE_ENDIAN = 1
+WKB_LINE_STRING = 2
+WKB_MULTI_LINE_STRING = 5
 
 
 def wrap_longitude(lng: float) -> float:
@@ -80,14 +88,15 @@ def build_box_condition(model: type[LocationColumns], range_count: int) -> Colum
     return or_(*conditions)
 
 
-def build_path_parameters(path: Sequence[Position]) -> dict[str, list[str]]:
+def build_path_parameters(path: Sequence[LngLat]) -> dict[str, bytes]:
     """Return the parameters of PATH_SECTIONS for a path of 2 or more points."""
-    points = [f"{position.lng} {position.lat}" for position in path]
-    lines = [
-        f"LINESTRING({','.join(points[index : index + SEGMENTS_PER_SECTION + 1])})"
-        for index in range(0, len(points) - 1, SEGMENTS_PER_SECTION)
-    ]
-    return {"lines": lines}
+    start_indexes = range(0, len(path) - 1, SEGMENTS_PER_SECTION)
+    parts = [WKB_HEADER.pack(WKB_LITTLE_ENDIAN, WKB_MULTI_LINE_STRING, len(start_indexes))]
+    for index in start_indexes:
+        section = path[index : index + SEGMENTS_PER_SECTION + 1]
+        parts.append(WKB_HEADER.pack(WKB_LITTLE_ENDIAN, WKB_LINE_STRING, len(section)))
+        parts.append(struct.pack(f"<{2 * len(section)}d", *chain.from_iterable(section)))
+    return {"path_wkb": b"".join(parts)}
 
 
 def build_distance_condition(

@@ -3,8 +3,8 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from waykeep.core.distance import METERS_PER_DEGREE, calculate_distance_meters
@@ -21,8 +21,7 @@ MIN_RADIUS_METERS = 50
 RADIUS_MARGIN_METERS = 20
 
 
-@dataclass(frozen=True, order=True)
-class Crash:
+class Crash(NamedTuple):
     reported_at: datetime
     report_id: UUID
     lat: float

@@ -1,16 +1,17 @@
 """Crash hotspots, derived from crash reports on each request."""
 
 from collections.abc import Mapping
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import cache
-from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     DateTime,
     Double,
     Select,
+    Text,
     Uuid,
     bindparam,
     cast,
@@ -19,7 +20,7 @@ from sqlalchemy import (
 )
 
 from waykeep.core.clock import get_current_time
-from waykeep.core.database import db
+from waykeep.core.database import fetch_rows
 from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.features.hazards.areas import (
     PATH_SECTIONS,
@@ -37,11 +38,13 @@ MAX_CELL_COUNT = 2000
 MAX_HOTSPOT_COUNT = 500
 # Crashes this far outside an area can belong to a hotspot that reaches into it.
 SEARCH_MARGIN_METERS = 1500
+CELLS_ADAPTER = TypeAdapter(dict[int, set[Crash]])
 
 
 def list_hotspots_in_box(box: BoundingBox) -> list[HotspotResponse]:
     area = box.expand(SEARCH_MARGIN_METERS)
-    hotspots = derive_hotspots(select_box_cells(area.range_count), area.build_parameters())
+    ((cells_json,),) = fetch_rows(select_box_cells(area.range_count), area.build_parameters())
+    hotspots = derive_hotspots(cells_json)
     return [hotspot for hotspot in hotspots if box.expand(hotspot.radius_meters).contains(hotspot)]
 
 
@@ -54,9 +57,11 @@ def list_hotspots_near(center: Position, radius_meters: float) -> list[HotspotRe
     ]
 
 
-def list_hotspots_along_path(path_parameters: Mapping[str, object]) -> list[HotspotResponse]:
-    """Return the hotspots whose circle the result of `build_path_parameters` enters."""
-    hotspots = derive_hotspots(select_path_cells(), path_parameters)
+def list_hotspots_along_path(
+    cells_json: str, path_parameters: Mapping[str, object]
+) -> list[HotspotResponse]:
+    """Return the hotspots, of the result of `select_path_cells`, whose circle the path enters."""
+    hotspots = derive_hotspots(cells_json)
     if not hotspots:
         return []
 
@@ -73,17 +78,17 @@ def list_hotspots_along_path(path_parameters: Mapping[str, object]) -> list[Hots
     center = func.geography(func.ST_Point(circles.c.lng, circles.c.lat))
     is_entered = build_distance_condition(center, PATH_SECTIONS.c.line, circles.c.radius_meters)
     statement = select(circles.c.id).join(PATH_SECTIONS, is_entered)
-    entered_ids = set(db.session.scalars(statement, path_parameters))
+    entered_ids = {hotspot_id for (hotspot_id,) in fetch_rows(statement, path_parameters)}
     return [hotspot for hotspot in hotspots if hotspot.id in entered_ids]
 
 
 @cache
-def select_box_cells(range_count: int) -> Select[*tuple[Any, ...]]:
+def select_box_cells(range_count: int) -> Select[str]:
     return select_cells(build_box_condition(HazardReport, range_count))
 
 
 @cache
-def select_path_cells() -> Select[*tuple[Any, ...]]:
+def select_path_cells() -> Select[str]:
     line = PATH_SECTIONS.c.line
     is_near_path = build_distance_condition(HazardReport.geography, line, SEARCH_MARGIN_METERS)
     nearby_report_ids = (
@@ -94,8 +99,13 @@ def select_path_cells() -> Select[*tuple[Any, ...]]:
     return select_cells(HazardReport.id.in_(nearby_report_ids))
 
 
-def select_cells(area_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    """Select the cells with enough recent crashes among the reports in `area_condition`."""
+def get_window_start() -> datetime:
+    return get_current_time() - CRASH_WINDOW
+
+
+def select_cells(area_condition: ColumnElement[bool]) -> Select[str]:
+    """Select as JSON the cells with enough recent crashes among the reports in `area_condition`."""
+    window_start = bindparam("window_start", callable_=get_window_start, type_=DateTime(True))
     crashes = (
         select(
             func.unnest(HazardReport.hotspot_cell_ids).label("cell_id"),
@@ -108,27 +118,25 @@ def select_cells(area_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]
         .where(
             area_condition,
             HazardReport.hotspot_cell_ids.is_not(None),
-            HazardReport.created_at > bindparam("window_start", type_=DateTime(timezone=True)),
+            HazardReport.created_at > window_start,
             ~Hazard.hidden,
         )
         .subquery()
     )
     cell_id, *crash_columns = crashes.c
-    return (
-        select(cell_id, *(func.array_agg(column) for column in crash_columns))
+    cells = (
+        select(cell_id, func.json_agg(func.json_build_array(*crash_columns)).label("crashes"))
         .group_by(cell_id)
         .having(func.count() >= MIN_CRASH_COUNT)
         .order_by(func.count().desc(), cell_id)
         .limit(MAX_CELL_COUNT)
+        .subquery()
     )
+    return select(func.coalesce(cast(func.json_object_agg(*cells.c), Text), "{}"))
 
 
-def derive_hotspots(
-    cell_statement: Select[*tuple[Any, ...]], area_parameters: Mapping[str, object]
-) -> list[HotspotResponse]:
-    """Return the hotspots of a `select_cells` statement, most crashes first."""
-    window_start = get_current_time() - CRASH_WINDOW
-    cells = db.session.execute(cell_statement, {**area_parameters, "window_start": window_start})
-    hotspots = merge_cells({cell[0]: set(map(Crash, *cell[1:])) for cell in cells})
+def derive_hotspots(cells_json: str) -> list[HotspotResponse]:
+    """Return the hotspots of the result of `select_cells`, most crashes first."""
+    hotspots = merge_cells(CELLS_ADAPTER.validate_json(cells_json))
     hotspots.sort(key=lambda hotspot: hotspot.crash_count_90d, reverse=True)
     return hotspots[:MAX_HOTSPOT_COUNT]

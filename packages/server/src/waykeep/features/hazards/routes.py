@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import Response
 from flask_limiter import RateLimitExceeded
 
-from waykeep.core.database import read_without_transaction
+from waykeep.core.json_provider import build_json_response
 from waykeep.core.pagination import PageQuery
 from waykeep.features.accounts.authentication import get_current_user, token_auth
 from waykeep.features.accounts.user_rate_limits import format_limit_error, limit_per_user
@@ -31,7 +31,6 @@ blueprint.register_error_handler(RateLimitExceeded, format_limit_error)
 
 
 @blueprint.get("/hazards")
-@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(BoundingBoxQuery, location="query")
 @blueprint.output(HazardPage)
@@ -41,25 +40,23 @@ def list_hazards(query_data: BoundingBoxQuery) -> Response:
 
 
 @blueprint.get("/hazards/nearby")
-@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(NearbyHazardsQuery, location="query")
 @blueprint.output(NearbyHazardsResponse)
-def list_nearby_hazards(query_data: NearbyHazardsQuery) -> NearbyHazardsResponse:
-    return search.list_hazards_near(query_data, query_data.radius_meters)
+def list_nearby_hazards(query_data: NearbyHazardsQuery) -> Response:
+    return build_json_response(search.list_hazards_near(query_data, query_data.radius_meters))
 
 
 @blueprint.post("/hazards/along-route")
-@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(RouteHazardsRequest)
 @blueprint.output(RouteHazardsResponse)
-def list_route_hazards(json_data: RouteHazardsRequest) -> RouteHazardsResponse:
-    return search.list_hazards_along_path(json_data.path)
+def list_route_hazards(json_data: RouteHazardsRequest) -> Response:
+    path = [(point.lng, point.lat) for point in json_data.path]
+    return build_json_response(search.list_hazards_along_path(path))
 
 
 @blueprint.get("/hotspots")
-@read_without_transaction()
 @blueprint.auth_required(token_auth)
 @blueprint.input(BoundingBoxQuery, location="query")
 @blueprint.output(HotspotPage)

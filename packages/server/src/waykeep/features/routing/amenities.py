@@ -2,7 +2,7 @@
 
 from sqlalchemy import func, select
 
-from waykeep.core.database import db
+from waykeep.core.database import fetch_rows
 from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates, build_point
 from waykeep.features.places.models import Place, PlaceCategory
@@ -42,7 +42,7 @@ def list_amenities(query: AmenityQuery) -> list[AmenityResponse]:
 
 def list_nearest_places(category: PlaceCategory, origin: Coordinates) -> list[PlaceSummary]:
     point = func.geography(build_point(origin.lat, origin.lng))
-    rows = db.session.execute(
+    rows = fetch_rows(
         select(Place.id, Place.name, Place.category, Place.address, Place.lat, Place.lng)
         .where(
             Place.category == category,

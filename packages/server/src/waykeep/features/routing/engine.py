@@ -5,11 +5,10 @@ from contextlib import contextmanager
 from threading import BoundedSemaphore
 from uuid import UUID
 
-from waykeep.core.database import db
 from waykeep.core.errors import NotFoundError, UnavailableError
 from waykeep.core.geometry import Coordinates
 from waykeep.dependencies import get_dependencies
-from waykeep.features.regions.service import get_region
+from waykeep.features.regions.service import get_region_bounds
 from waykeep.gateways.routing import (
     MissingGraphError,
     NoRouteError,
@@ -26,20 +25,13 @@ CAPACITY_TIMEOUT_SECONDS = 8
 capacity = BoundedSemaphore(MAX_CONCURRENT_REQUEST_COUNT)
 
 
-def release_database_connection() -> None:
-    """End the read transaction, so that slow routes cannot exhaust the connection pool."""
-    db.session.commit()
-
-
 @contextmanager
 def reserve_routing_capacity() -> Iterator[None]:
-    if not capacity.acquire(blocking=False):
-        release_database_connection()
-        if not capacity.acquire(timeout=CAPACITY_TIMEOUT_SECONDS):
-            raise UnavailableError(
-                "routing_unavailable",
-                f"routing stayed busy for timeout_seconds={CAPACITY_TIMEOUT_SECONDS}",
-            )
+    if not capacity.acquire(timeout=CAPACITY_TIMEOUT_SECONDS):
+        raise UnavailableError(
+            "routing_unavailable",
+            f"routing stayed busy for timeout_seconds={CAPACITY_TIMEOUT_SECONDS}",
+        )
     try:
         yield
     finally:
@@ -47,7 +39,7 @@ def reserve_routing_capacity() -> Iterator[None]:
 
 
 def get_covering_graph_id(*points: Coordinates) -> UUID:
-    region = get_region()
+    region = get_region_bounds()
     margin = BOUNDS_MARGIN_DEGREES
     for point in points:
         if not (
@@ -63,7 +55,6 @@ def get_covering_graph_id(*points: Coordinates) -> UUID:
 
 @contextmanager
 def use_routing_engine() -> Iterator[RoutingService]:
-    release_database_connection()
     try:
         yield get_dependencies().routing_service
     except NoRouteError as error:

@@ -1,7 +1,7 @@
 """The hazards on a route, and the search for an alternative that passes fewer."""
 
 from dataclasses import dataclass, replace
-from typing import Literal, NamedTuple
+from typing import Literal
 from uuid import UUID
 
 from waykeep.core.geometry import Coordinates
@@ -39,15 +39,10 @@ class AssessedRoute:
         return sum(hazard.weight for hazard in self.hazards)
 
 
-class PathPoint(NamedTuple):
-    lng: float
-    lat: float
-
-
 def compute_assessed_route(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
     with use_routing_engine() as engine:
         route = engine.compute_route(graph_id, parameters)
-    found = list_hazards_along_path([PathPoint(*position) for position in route.geometry])
+    found = list_hazards_along_path(route.geometry)
     hazards = {
         RouteHazard(hazard.id, hazard.type, hazard.lat, hazard.lng)
         for hazard in found.hazards

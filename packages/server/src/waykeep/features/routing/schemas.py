@@ -2,12 +2,12 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from waykeep.core.geometry import Coordinates
+from waykeep.core.geometry import Coordinates, LngLat
 from waykeep.core.pagination import Page
 from waykeep.core.schemas import ApiSchema
 from waykeep.features.places.models import AmenityCategory
 from waykeep.features.places.schemas import PlaceSummary
-from waykeep.gateways.routing import Maneuver, Position, TripMode
+from waykeep.gateways.routing import RouteStep, TripMode
 
 
 class RouteKind(StrEnum):
@@ -21,19 +21,6 @@ class RouteRequest(ApiSchema):
     mode: TripMode
     # The direction of travel, so that a reroute starts the way the vehicle is facing.
     heading_degrees: float | None = Field(default=None, ge=0, le=360)
-
-
-class RouteStepResponse(ApiSchema):
-    """A maneuver at `geometry[startIndex]`, and the travel from there to the next maneuver."""
-
-    maneuver: Maneuver
-    start_index: int
-    distance_meters: float
-    duration_seconds: float
-    street_name: str | None
-    roundabout_exit_number: int | None
-    instruction: str
-    spoken_instruction: str
 
 
 class RouteHazardCounts(ApiSchema):
@@ -51,8 +38,8 @@ class RouteResponse(ApiSchema):
     duration_seconds: float
     # The street that the route follows for the longest distance.
     main_street_name: str | None
-    geometry: list[Position]
-    steps: list[RouteStepResponse]
+    geometry: list[LngLat]
+    steps: list[RouteStep]
     passed_hazards: RouteHazardCounts
     avoided_hazards: RouteHazardCounts
 

@@ -13,7 +13,6 @@ from waykeep.features.routing.schemas import (
     RouteKind,
     RouteRequest,
     RouteResponse,
-    RouteStepResponse,
 )
 from waykeep.gateways.routing import Route, RouteParameters
 
@@ -48,7 +47,7 @@ def build_route_response(
         duration_seconds=route.duration_seconds,
         main_street_name=find_main_street_name(route),
         geometry=route.geometry,
-        steps=[RouteStepResponse.model_validate(step) for step in route.steps],
+        steps=route.steps,
         passed_hazards=count_hazards(assessed.hazards),
         avoided_hazards=count_hazards(avoided_hazards),
     )
