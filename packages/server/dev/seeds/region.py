@@ -1,8 +1,8 @@
 from pathlib import Path
 
 from waykeep.dependencies import get_dependencies
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
-from waykeep.features.regions.importing.road_export import build_routing_graph
+from waykeep.features.region_import.importer import ImportOptions, import_region
+from waykeep.features.region_import.road_export import build_routing_graph
 from waykeep.features.regions.service import find_region
 
 DEMO_EXTRACT_PATH = Path(__file__).parents[1] / "data" / "monaco.osm.pbf"

@@ -66,7 +66,7 @@ def test_id_of_another_users_note_is_refused(user_client):
     hazard = HazardFactory()
     note = HazardNoteFactory(hazard=hazard)
 
-    assert add_note(user_client, hazard, id=str(note.id), text="Deep").json["code"] == "id_in_use"
+    assert add_note(user_client, hazard, id=str(note.id), text="Deep").json["code"] == "id_conflict"
 
 
 def test_notes_are_limited_across_hazards(user_client):

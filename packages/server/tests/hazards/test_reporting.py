@@ -118,7 +118,7 @@ def test_id_of_another_users_report_is_refused(client, user_client):
     body = {**POTHOLE, "id": str(uuid4())}
     client.sign_in(UserFactory()).post("/api/hazards", json=body)
 
-    assert user_client.post("/api/hazards", json=body).json["code"] == "id_in_use"
+    assert user_client.post("/api/hazards", json=body).json["code"] == "id_conflict"
 
 
 def test_id_of_a_merged_report_addresses_the_hazard(user_client):

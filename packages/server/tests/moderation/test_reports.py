@@ -96,7 +96,7 @@ def test_id_of_another_report_is_refused(user_client, note):
         "/api/reports", json=build_report(HazardNoteFactory(), id=report_id)
     )
 
-    assert response.json["code"] == "id_in_use"
+    assert response.json["code"] == "id_conflict"
 
 
 def test_blank_reason_is_refused(user_client, note):

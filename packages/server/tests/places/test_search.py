@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories.extracts import ExtractBuilder, locate
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
+from waykeep.features.region_import.importer import ImportOptions, import_region
 
 
 @pytest.fixture

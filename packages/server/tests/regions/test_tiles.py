@@ -2,8 +2,8 @@ import gzip
 
 import pytest
 
-from waykeep.features.regions.importing import map_tags
-from waykeep.features.regions.importing.map_tags import FeatureAttributes
+from waykeep.features.region_import import map_tags
+from waykeep.features.region_import.map_tags import FeatureAttributes
 
 # Both contain the origin of the test extracts.
 STREET_TILE_URL = "/api/tiles/14/8529/5974.mvt"

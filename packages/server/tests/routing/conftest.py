@@ -12,7 +12,7 @@ from tests.routing.town import build_town
 from waykeep.app import create_app
 from waykeep.core.database import close_connections
 from waykeep.dependencies import create_production_dependencies
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
+from waykeep.features.region_import.importer import ImportOptions, import_region
 from waykeep.features.regions.schemas import RegionResponse
 from waykeep.gateways.valhalla import ValhallaRoutingService
 

@@ -6,7 +6,7 @@ import pytest
 
 from dev.seeds.region import DEMO_COUNTRY_CODE, DEMO_EXTRACT_PATH
 from waykeep.core.geometry import Coordinates
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
+from waykeep.features.region_import.importer import ImportOptions, import_region
 from waykeep.gateways.routing import AreaPenalty, RouteParameters, TripMode
 from waykeep.gateways.valhalla import ValhallaRoutingService
 

@@ -10,7 +10,7 @@ from tests.factories.extracts import ExtractBuilder, locate
 from tests.factories.regions import RegionFactory
 from tests.routing.town import MAIN_STREET_EAST, WEST_END
 from waykeep.core.database import db
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
+from waykeep.features.region_import.importer import ImportOptions, import_region
 from waykeep.features.regions.models import DrivingSide
 from waykeep.features.routing import engine
 from waykeep.gateways.valhalla import ValhallaRoutingService

@@ -1,5 +1,6 @@
 """What each feature contributes to the application."""
 
+from waykeep.features.account_deletion import routes as account_deletion_routes
 from waykeep.features.accounts import commands as accounts_commands
 from waykeep.features.accounts import routes as accounts_routes
 from waykeep.features.accounts import tasks as accounts_tasks
@@ -16,7 +17,7 @@ from waykeep.features.moderation import routes as moderation_routes
 from waykeep.features.panic import routes as panic_routes
 from waykeep.features.places import routes as places_routes
 from waykeep.features.quiz import routes as quiz_routes
-from waykeep.features.regions import commands as regions_commands
+from waykeep.features.region_import import commands as region_import_commands
 from waykeep.features.regions import routes as regions_routes
 from waykeep.features.routing import routes as routing_routes
 from waykeep.features.sharing import routes as sharing_routes
@@ -28,6 +29,7 @@ from waykeep.features.trips import tasks as trips_tasks
 from waykeep.features.viewer import routes as viewer_routes
 
 BLUEPRINTS = [
+    account_deletion_routes.blueprint,
     accounts_routes.blueprint,
     activity_routes.blueprint,
     contacts_routes.blueprint,
@@ -57,4 +59,4 @@ PERIODIC_TASKS = [
     *trips_tasks.PERIODIC_TASKS,
 ]
 
-COMMAND_GROUPS = [accounts_commands.command_group, regions_commands.command_group]
+COMMAND_GROUPS = [accounts_commands.command_group, region_import_commands.command_group]

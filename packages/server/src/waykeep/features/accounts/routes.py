@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from waykeep.core.rate_limits import build_address_limit, limiter
-from waykeep.features.accounts import deletion, service, sign_in_codes
+from waykeep.features.accounts import service, sign_in_codes
 from waykeep.features.accounts.authentication import (
     get_current_session,
     get_current_user,
@@ -63,10 +63,3 @@ def get_user() -> User:
 @blueprint.output(UserResponse)
 def update_user(json_data: UserUpdateRequest) -> User:
     return service.update_user(get_current_user(), json_data)
-
-
-@blueprint.delete("/me")
-@blueprint.auth_required(token_auth)
-@blueprint.output(EmptySchema, status_code=204)
-def delete_account() -> None:
-    deletion.delete_account(get_current_user())

@@ -34,7 +34,7 @@ def report_hazard(user: User, request: HazardReportRequest) -> Hazard:
     if previous_report and previous_report.reporter_id == user.id:
         return get_hazard(user, previous_report.hazard_id)
     if previous_report or db.session.get(Hazard, request.id):
-        raise ConflictError("id_in_use", f"id={request.id} belongs to another report", field="id")
+        raise ConflictError("id_conflict", f"id={request.id} belongs to another report", field="id")
 
     lock_merge_area(request)
     hazard = find_merge_target(request) or create_hazard(request)

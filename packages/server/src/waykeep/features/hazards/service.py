@@ -112,7 +112,7 @@ def add_note(user: User, hazard: Hazard, request: HazardNoteRequest) -> HazardNo
     )
     note = db.session.get_one(HazardNote, request.id)
     if (note.author_id, note.hazard_id) != (user.id, hazard.id):
-        raise ConflictError("id_in_use", f"id={request.id} belongs to another note", field="id")
+        raise ConflictError("id_conflict", f"id={request.id} belongs to another note", field="id")
     db.session.commit()
     return note
 

@@ -42,7 +42,7 @@ def report_item(user: User, request: ReportRequest) -> Report:
     if previous_report:
         return previous_report
     if db.session.get(Report, request.id):
-        raise ConflictError("id_in_use", f"id={request.id} belongs to another report", field="id")
+        raise ConflictError("id_conflict", f"id={request.id} belongs to another report", field="id")
 
     case = find_or_open_case(request.target_type, target_id)
     report = Report(id=request.id, reporter_id=user.id, reason=request.reason)

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from waykeep.features.places.models import AmenityCategory, PlaceCategory
 from waykeep.features.places.search_text import list_indexed_words, normalize_search_text
-from waykeep.features.regions.importing.map_tags import PLACE_LABEL_CLASSES, Tags, find_tag_match
+from waykeep.features.region_import.map_tags import PLACE_LABEL_CLASSES, Tags, find_tag_match
 
 NAME_KEYS = ("name", "name:en", "int_name", "alt_name", "short_name", "official_name", "brand")
 

@@ -5,10 +5,10 @@ import click
 from flask.cli import AppGroup
 
 from waykeep.core.errors import NotFoundError
+from waykeep.features.region_import.errors import RegionImportError
+from waykeep.features.region_import.importer import ImportOptions, import_region
+from waykeep.features.region_import.road_export import build_routing_graph
 from waykeep.features.regions import countries, service
-from waykeep.features.regions.importing.errors import RegionImportError
-from waykeep.features.regions.importing.importer import ImportOptions, import_region
-from waykeep.features.regions.importing.road_export import build_routing_graph
 from waykeep.features.regions.models import DrivingSide
 
 command_group = AppGroup("regions", help="Manage the region's map, places and roads.")

@@ -3,15 +3,26 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import Any
+from typing import Any, NamedTuple
 
 import osmium
 
-from waykeep.features.regions.importing.errors import RegionImportError
+from waykeep.features.region_import.errors import RegionImportError
 
 COUNTRY_CODE_KEYS = ("ISO3166-1", "ISO3166-1:alpha2", "country_code_iso3166_1_alpha_2")
 # In ascending order of importance.
 SETTLEMENT_TYPES = ("hamlet", "suburb", "village", "town", "city")
+
+
+class Settlement(NamedTuple):
+    """Orders by type, then by population."""
+
+    type_index: int
+    population: int
+    name: str
+
+
+NO_SETTLEMENT = Settlement(type_index=-1, population=0, name="")
 
 
 @dataclass
@@ -22,11 +33,10 @@ class ExtractSurvey:
     country_codes: set[str] = field(default_factory=set)
     # The countries whose label, which lies near their centre, is in the extract.
     country_names_by_code: dict[str, str] = field(default_factory=dict)
-    # The index in SETTLEMENT_TYPES, the population and the name.
-    largest_settlement: tuple[int, int, str] = (-1, 0, "")
+    largest_settlement: Settlement = NO_SETTLEMENT
 
     def find_region_name(self, country_code: str) -> str | None:
-        return self.country_names_by_code.get(country_code) or self.largest_settlement[2] or None
+        return self.country_names_by_code.get(country_code) or self.largest_settlement.name or None
 
 
 def read_tagged_objects(processor: osmium.FileProcessor, path: Path) -> Iterator[Any]:
@@ -61,7 +71,7 @@ def record_territory(survey: ExtractSurvey, tags: dict[str, str], is_label: bool
         survey.country_names_by_code.update(dict.fromkeys(country_codes, name))
     elif tags.get("place") in SETTLEMENT_TYPES:
         population = tags.get("population", "")
-        settlement = (
+        settlement = Settlement(
             SETTLEMENT_TYPES.index(tags["place"]),
             int(population) if population.isdecimal() else 0,
             name,

@@ -9,11 +9,11 @@ from osmium.osm import Area, Node, Relation, Way
 from psycopg.types.json import Jsonb
 
 from waykeep.features.places.models import PlaceCategory
-from waykeep.features.regions.importing import map_tags, place_tags
-from waykeep.features.regions.importing.batch_writer import BatchWriter
-from waykeep.features.regions.importing.extract_survey import read_tagged_objects
-from waykeep.features.regions.importing.map_tags import FeatureAttributes, Tags
-from waykeep.features.regions.importing.place_tags import PlaceAttributes
+from waykeep.features.region_import import map_tags, place_tags
+from waykeep.features.region_import.batch_writer import BatchWriter
+from waykeep.features.region_import.extract_survey import read_tagged_objects
+from waykeep.features.region_import.map_tags import FeatureAttributes, Tags
+from waykeep.features.region_import.place_tags import PlaceAttributes
 
 ROAD_NODE_KEYS = {"highway", "barrier", "railway", "access", "ford", "junction", "entrance"}
 FERRY_ROUTE_TYPES = ("ferry", "shuttle_train")
@@ -87,9 +87,9 @@ class ExtractLoader:
         if is_coastline:
             self.coastlines.add_row(geometry)
         self.add_shape(geometry, map_tags.classify_line(tags, way.is_closed()), None)
-        road = map_tags.ROAD_CLASSES.get(tags.get("highway", ""))
-        if road and "name" in tags:
-            self.streets.add_row(tags["name"], road[0] not in FOOTWAY_CLASSES, geometry)
+        if tags.get("highway") in map_tags.ROAD_CLASSES and "name" in tags:
+            road_class, _ = map_tags.ROAD_CLASSES[tags["highway"]]
+            self.streets.add_row(tags["name"], road_class not in FOOTWAY_CLASSES, geometry)
             street = place_tags.build_place(tags["name"], PlaceCategory.STREET, tags, None)
             self.places.add_row(*street, geometry)
 

@@ -9,8 +9,8 @@ from sqlalchemy import func, select, text
 
 from waykeep.core.database import db
 from waykeep.dependencies import get_dependencies
+from waykeep.features.region_import.errors import RegionImportError
 from waykeep.features.regions.countries import get_country_name
-from waykeep.features.regions.importing.errors import RegionImportError
 from waykeep.features.regions.models import DrivingSide, Region, RoadRelation, RoadWay
 from waykeep.gateways.routing import GraphBuildError
 

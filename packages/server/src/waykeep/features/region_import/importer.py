@@ -10,11 +10,11 @@ from tqdm import tqdm
 from waykeep.core.database import db
 from waykeep.dependencies import get_dependencies
 from waykeep.features.places.models import Locality, Place, SearchWord, Street
+from waykeep.features.region_import.errors import RegionImportError
+from waykeep.features.region_import.extract_loader import load_extract
+from waykeep.features.region_import.extract_survey import ExtractSurvey, survey_extract
+from waykeep.features.region_import.road_export import build_routing_graph
 from waykeep.features.regions import countries
-from waykeep.features.regions.importing.errors import RegionImportError
-from waykeep.features.regions.importing.extract_loader import load_extract
-from waykeep.features.regions.importing.extract_survey import ExtractSurvey, survey_extract
-from waykeep.features.regions.importing.road_export import build_routing_graph
 from waykeep.features.regions.models import (
     DrivingSide,
     MapFeature,
