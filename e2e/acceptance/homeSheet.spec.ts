@@ -1,5 +1,5 @@
 import { previewRouteToBeach } from '../support/directions';
-import { expect, pressButton, test } from '../support/fixtures';
+import { expect, pressButton, setOnline, test } from '../support/fixtures';
 import { createAccount } from '../support/server';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -25,4 +25,22 @@ test('SOS stays above the sheet after a search', async ({ openPhone }) => {
   await pressButton(page, 'SOS');
 
   await expect(page.getByText('Sending SOS')).toBeVisible();
+});
+
+test('a banner makes way for SOS above a full-height sheet', async ({
+  openPhone,
+}) => {
+  const page = await openPhone(await createAccount());
+  await pressButton(page, 'Where to?');
+
+  await setOnline(page, false);
+
+  const banner = page.getByRole('status').filter({ hasText: 'You’re offline' });
+  await expect(async () => {
+    const bannerBox = (await banner.boundingBox())!;
+    const sosBox = (await page
+      .getByLabel('SOS', { exact: true })
+      .boundingBox())!;
+    expect(bannerBox.x + bannerBox.width).toBeLessThan(sosBox.x);
+  }).toPass();
 });

@@ -8,21 +8,40 @@ import {
   type Position,
 } from './geometry';
 
-const BEARINGS_DEGREES = { north: 0, east: 90, south: 180, west: 270 };
+// The two ends of a label on each side of its point, as [east, north] offsets
+// in units of the label's length.
+const LABEL_ENDS = {
+  north: [
+    [-0.5, 0.5],
+    [0.5, 0.5],
+  ],
+  east: [
+    [0.4, 0],
+    [1.2, 0],
+  ],
+  south: [
+    [-0.5, -0.5],
+    [0.5, -0.5],
+  ],
+  west: [
+    [-0.4, 0],
+    [-1.2, 0],
+  ],
+};
 
 export interface LabelPlacement {
   /** On the route. */
   point: Coordinates;
-  side: keyof typeof BEARINGS_DEGREES;
+  side: keyof typeof LABEL_ENDS;
 }
 
-const SIDES = Object.keys(BEARINGS_DEGREES) as LabelPlacement['side'][];
+const SIDES = Object.keys(LABEL_ENDS) as LabelPlacement['side'][];
 
 // Fractions of a route's length. Its ends are left to the endpoint pins.
 const LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 
-// The label's centre is about this fraction of the route's extent from its point.
-const LABEL_OFFSET_RATIO = 0.2;
+// A label is about this long, relative to the distance between the route's ends.
+const LABEL_LENGTH_RATIO = 0.25;
 
 /**
  * Returns the placement with the most free map around the label, preferring a
@@ -35,8 +54,8 @@ export function findLabelPlacement(
 ): LabelPlacement {
   const ruler = createRuler(path[0][1]);
   const lengthMeters = ruler.lineDistance(path);
-  const offsetMeters =
-    LABEL_OFFSET_RATIO * ruler.distance(path[0], path[path.length - 1]);
+  const labelMeters =
+    LABEL_LENGTH_RATIO * ruler.distance(path[0], path[path.length - 1]);
   const getPathDistance = (position: Position, line: Position[]) =>
     ruler.distance(position, ruler.pointOnLine(line, position).point);
   const getObstacleDistance = (position: Position) =>
@@ -52,20 +71,21 @@ export function findLabelPlacement(
       ? getPathDistance(position, otherPath)
       : Infinity;
     const pointClearance = Math.min(
-      offsetMeters,
+      labelMeters,
       separationMeters,
       getObstacleDistance(position)
     );
     return SIDES.map(side => {
-      const center = ruler.destination(
-        position,
-        offsetMeters,
-        BEARINGS_DEGREES[side]
-      );
       const labelClearance = Math.min(
-        getPathDistance(center, path),
-        getPathDistance(center, otherPath ?? path),
-        getObstacleDistance(center)
+        ...LABEL_ENDS[side]
+          .map(([east, north]) =>
+            ruler.offset(position, east * labelMeters, north * labelMeters)
+          )
+          .flatMap(end => [
+            getPathDistance(end, path),
+            getPathDistance(end, otherPath ?? path),
+            getObstacleDistance(end),
+          ])
       );
       return { position, side, score: labelClearance + pointClearance };
     });

@@ -56,7 +56,7 @@ const nightColors: MapPalette = {
   park: '#1F3D38',
   building: '#2A323E',
   buildingOutline: '#303946',
-  buildingExtrusion: '#364152',
+  buildingExtrusion: '#2A3341',
   footpath: '#2E3743',
   tunnel: '#2B3440',
   minorRoad: '#414C5C',

@@ -220,7 +220,7 @@ function buildExtrusionLayer(colors: MapPalette): LayerSpecification {
         ['coalesce', ['get', 'height'], DEFAULT_BUILDING_HEIGHT_METERS],
       ],
       // Streets stay visible behind a tall building.
-      'fill-extrusion-opacity': 0.7,
+      'fill-extrusion-opacity': 0.6,
     },
   };
 }

@@ -20,11 +20,11 @@ export function MapCanvas(props: MapCanvasProps) {
   const overlaysById = useStore(store, state => state.overlays);
   const markersById = useStore(store, state => state.markers);
   const sheetHeight = useStore(store, state => state.sheetHeight);
-  const overlays = useMemo(() => {
-    const allOverlays = Object.values(overlaysById);
-    const replacedIds = allOverlays.map(overlay => overlay.replacedId);
-    return allOverlays.filter(overlay => !replacedIds.includes(overlay.id));
-  }, [overlaysById]);
+  const hiddenOverlays = useStore(store, state => state.hiddenOverlays);
+  const overlays = useMemo(
+    () => Object.values(overlaysById).filter(({ id }) => !hiddenOverlays[id]),
+    [overlaysById, hiddenOverlays]
+  );
 
   return (
     <MapView

@@ -14,6 +14,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { usePalette } from '../../context/PaletteContext';
 import { spacing } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Column';
@@ -67,6 +68,7 @@ function ActiveSheetPanel({
   children,
 }: SheetPanelProps) {
   const { store } = useMapScene();
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const minTopInset = useSheetTopInset();
   const topInset = useStore(store, state =>
@@ -76,6 +78,7 @@ function ActiveSheetPanel({
   const [headerHeight, setHeaderHeight] = useState<number>();
   const [bodyHeight, setBodyHeight] = useState<number>();
   const [footerHeight, setFooterHeight] = useState<number>();
+  const [scrollerHeight, setScrollerHeight] = useState(Infinity);
   useBackButton(useIsFocused() ? onClose : undefined);
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -88,6 +91,9 @@ function ActiveSheetPanel({
     followsContent && isMeasured
       ? SHEET_HANDLE_HEIGHT + headerHeight + bodyHeight + footerHeight
       : 0;
+
+  const isBodyCutByFooter =
+    Boolean(footer) && Math.floor(bodyHeight ?? 0) > Math.ceil(scrollerHeight);
 
   useEffect(() => {
     if (followsContent && contentHeight === 0) return;
@@ -157,7 +163,11 @@ function ActiveSheetPanel({
         ) : null}
         {header}
       </View>
-      <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        onLayout={event => setScrollerHeight(event.nativeEvent.layout.height)}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           style={styles.body}
           onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
@@ -168,7 +178,12 @@ function ActiveSheetPanel({
       <View
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        <View style={styles.footer}>{footer}</View>
+        {isBodyCutByFooter && (
+          <View
+            style={[styles.footerLine, { backgroundColor: palette.border }]}
+          />
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
         <View
           style={{ height: Math.max(bottomInset, footer ? spacing.m : 0) }}
         />
@@ -194,6 +209,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.s,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.s,
   },
+  footerLine: { position: 'absolute', top: 0, width: '100%', height: 1 },
 });

@@ -10,8 +10,8 @@ export const SOS_CLEARANCE = SOS_BUTTON_SIZE + spacing.m;
 
 // Three map buttons above SOS.
 const MIN_HEIGHT_FOR_COLUMN = 228;
-// The position dot with a margin.
-const MIN_CAMERA_HEIGHT = 48;
+// The position dot.
+const MIN_CAMERA_HEIGHT = 24;
 
 export type BannerPlacement = 'fullWidth' | 'besideSos' | 'hidden';
 

@@ -21,15 +21,11 @@ import { Emitter } from '../../services/emitter';
 export type MapSlotName =
   'header' | 'banner' | 'top' | 'controls' | 'floating' | 'center';
 
-export interface SceneOverlay extends MapOverlay {
-  /** The id of an overlay that is not drawn while this one is. */
-  replacedId?: string;
-}
-
 export interface MapSceneState {
   isReady: boolean;
   viewport: MapViewport | null;
-  overlays: Record<string, SceneOverlay>;
+  overlays: Record<string, MapOverlay>;
+  hiddenOverlays: Record<string, true>;
   markers: Record<string, MapMarker>;
   slots: Partial<Record<MapSlotName, ReactNode>>;
   layoutHeight: number;
@@ -57,6 +53,7 @@ export function createMapScene(layoutHeight: number) {
       isReady: false,
       viewport: null,
       overlays: {},
+      hiddenOverlays: {},
       markers: {},
       slots: {},
       layoutHeight,

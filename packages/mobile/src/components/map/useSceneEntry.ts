@@ -2,7 +2,9 @@ import { useLayoutEffect } from 'react';
 import { useMapScene, type MapSceneState } from './mapScene';
 
 /** Keeps `value` in one of the scene's collections while the caller is mounted. */
-export function useSceneEntry<Name extends 'overlays' | 'markers' | 'slots'>(
+export function useSceneEntry<
+  Name extends 'overlays' | 'hiddenOverlays' | 'markers' | 'slots',
+>(
   name: Name,
   key: keyof MapSceneState[Name],
   value: MapSceneState[Name][keyof MapSceneState[Name]]

@@ -3,6 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../components/layout/Divider';
 import { useIsLargeText } from '../../../components/layout/useIsLargeText';
+import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import {
   formatClockTime,
@@ -26,6 +27,8 @@ const CLOCK_INTERVAL_MS = 15_000;
 export function AmenityList({ amenities, onSelect }: AmenityListProps) {
   const [units] = useSetting('units');
   const isLargeText = useIsLargeText();
+  // All rows have the same icon, so it gives way where names need the width.
+  const showsIcons = !useIsNarrowPhone() && !isLargeText;
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   return (
     <View role="list" aria-label="Amenities">
@@ -33,7 +36,7 @@ export function AmenityList({ amenities, onSelect }: AmenityListProps) {
         <View key={amenity.id} role="listitem">
           {index > 0 && <Divider />}
           <PlaceRow
-            icon={PLACE_ICONS[amenity.category]}
+            icon={showsIcons ? PLACE_ICONS[amenity.category] : undefined}
             name={amenity.name}
             detail={[
               formatDistance(amenity.distanceMeters, units),

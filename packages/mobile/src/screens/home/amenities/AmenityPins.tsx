@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { MapPin } from '../../../components/map/MapPin';
 import { useCameraFollowing } from '../../../components/map/useCameraFollowing';
+import { useHiddenOverlay } from '../../../components/map/useHiddenOverlay';
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { IconCircle } from '../../../components/text/IconCircle';
 import { useMapPalette } from '../../../context/PaletteContext';
@@ -25,6 +26,8 @@ export function AmenityPins({ origin, amenities, onSelect }: AmenityPinsProps) {
   const camera = useMapCamera();
   const { isFollowing } = useCameraFollowing();
   const borderColor = useMapPalette().outline;
+  // A cluster of hazards would read as a cluster of amenities.
+  useHiddenOverlay('hazards');
 
   useEffect(() => {
     if (!isFollowing || amenities.length === 0) return;

@@ -56,3 +56,14 @@ test('without a fix it waits for the position', async () => {
 
   expect(screen.getByText('Finding your position')).toBeOnTheScreen();
 });
+
+test('the amenities replace the hazards on the map', async () => {
+  const { device } = await renderAtStart();
+  const getOverlayIds = () => device.map.props.overlays.map(({ id }) => id);
+  expect(getOverlayIds()).toContain('hazards');
+
+  await pressButton('Amenities');
+  await screen.findByText('Port Fuel');
+
+  expect(getOverlayIds()).not.toContain('hazards');
+});

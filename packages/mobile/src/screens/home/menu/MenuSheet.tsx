@@ -11,6 +11,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Route from 'lucide-react-native/icons/route';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { SheetPanel } from '../../../components/map/SheetPanel';
@@ -36,6 +37,7 @@ export function MenuSheet() {
   const { isGranted, ensurePermission } = usePermission('location');
   const [isTrafficOn] = useSetting('isTrafficOn');
   const isNarrow = useIsNarrowPhone();
+  const isMapShort = useIsLargeText() || isNarrow;
   useLongPressMenu();
 
   async function handleLocate() {
@@ -57,8 +59,8 @@ export function MenuSheet() {
   return (
     <>
       <MapSlot name="top">
-        {/* A small phone has room for only one of the two. */}
-        {!(isNarrow && isTrafficOn) && <ContactsReadyChip />}
+        {/* A short map has room for only one of the two. */}
+        {!(isMapShort && isTrafficOn) && <ContactsReadyChip />}
         <TrafficLegend />
       </MapSlot>
       <MapSlot name="controls">

@@ -1,8 +1,10 @@
 // The places that match the search text.
 
 import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Divider } from '../../../components/layout/Divider';
 import { AppText } from '../../../components/text/AppText';
@@ -10,6 +12,7 @@ import { formatDistance } from '../../../domain/formatting';
 import { useRegion } from '../../../hooks/useRegion';
 import { useSetting } from '../../../hooks/useSetting';
 import type { Place } from '../../../services/api/places';
+import { describeRoutingError } from '../route/describeRoutingError';
 import { PLACE_ICONS } from './placeIcons';
 import { PlaceRow } from './PlaceRow';
 import { usePlaceSearch } from './usePlaceSearch';
@@ -18,17 +21,30 @@ interface PlaceResultsProps {
   text: string;
   onSelect: (place: Place) => void;
   onChooseOnMap: () => void;
+  /** The other ways to choose a place, shown when the search fails. */
+  fallback: ReactNode;
 }
 
 export function PlaceResults({
   text,
   onSelect,
   onChooseOnMap,
+  fallback,
 }: PlaceResultsProps) {
   const search = usePlaceSearch(text);
   const [units] = useSetting('units');
   const region = useRegion();
 
+  if (search.error && !search.data && !search.isFetching) {
+    return (
+      <>
+        <Notice
+          {...describeRoutingError(search.error, () => void search.refetch())}
+        />
+        {fallback}
+      </>
+    );
+  }
   return (
     <QueryContent query={search}>
       {({ query, places }) =>

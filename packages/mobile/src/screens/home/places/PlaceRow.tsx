@@ -10,7 +10,7 @@ import { IconCircle } from '../../../components/text/IconCircle';
 import type { Tone } from '../../../theme/palette';
 
 interface PlaceRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   name: string;
   detail?: string | null;
   tone?: Tone;
@@ -30,7 +30,7 @@ export function PlaceRow({
       isFlush
       title={name}
       subtitle={detail ?? undefined}
-      leading={<IconCircle icon={icon} tone={tone} />}
+      leading={icon && <IconCircle icon={icon} tone={tone} />}
       trailing={isLargeText ? null : trailing}
       onPress={onPress}
     >

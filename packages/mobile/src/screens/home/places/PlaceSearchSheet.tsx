@@ -67,6 +67,22 @@ export function PlaceSearchSheet({
     </Row>
   );
 
+  const suggestions = (
+    <>
+      <View>
+        {offersCurrentLocation && (
+          <CurrentLocationRow onSelect={handleSelect} />
+        )}
+        <PlaceRow
+          icon={MapPinned}
+          name="Choose on the map"
+          onPress={handleChooseOnMap}
+        />
+      </View>
+      <RecentPlaces showsHint={!query} onSelect={handleSelectListedPlace} />
+    </>
+  );
+
   return (
     <SheetPanel size="full" header={searchRow} onClose={handleClose}>
       {query ? (
@@ -74,21 +90,10 @@ export function PlaceSearchSheet({
           text={query}
           onSelect={handleSelectListedPlace}
           onChooseOnMap={handleChooseOnMap}
+          fallback={suggestions}
         />
       ) : (
-        <>
-          <View>
-            {offersCurrentLocation && (
-              <CurrentLocationRow onSelect={handleSelect} />
-            )}
-            <PlaceRow
-              icon={MapPinned}
-              name="Choose on the map"
-              onPress={handleChooseOnMap}
-            />
-          </View>
-          <RecentPlaces onSelect={handleSelectListedPlace} />
-        </>
+        suggestions
       )}
     </SheetPanel>
   );

@@ -1,6 +1,7 @@
 // Chooses the point under a fixed pin, by moving the map.
 
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Button } from '../../../components/controls/Button';
@@ -19,6 +20,8 @@ import { usePickedPoint } from './usePickedPoint';
 
 export const UNNAMED_POINT_NAME = 'Point on the map';
 
+const MAX_FONT_SCALE = 1.4;
+
 export function PointPickerSheet({
   title,
   onSelect,
@@ -27,11 +30,10 @@ export function PointPickerSheet({
   const point = usePickedPoint();
   const { data: description, error } = useLocationDescription(point);
   const name = description?.name ?? UNNAMED_POINT_NAME;
+  const isOutsideArea = hasErrorCode(error, 'outside_covered_area');
 
   function getStatus(): string {
-    if (hasErrorCode(error, 'outside_covered_area')) {
-      return 'Outside the covered area';
-    }
+    if (isOutsideArea) return 'Outside the covered area';
     return description || error ? name : 'Finding the street…';
   }
 
@@ -60,9 +62,18 @@ export function PointPickerSheet({
       >
         {/* Single lines keep the sheet's height, and so the pin, still. */}
         <Row role="status" gap="m">
-          <IconCircle icon={MapPin} />
+          {isOutsideArea ? (
+            <IconCircle icon={MapPinOff} tone="warning" />
+          ) : (
+            <IconCircle icon={MapPin} />
+          )}
           <Column isFlexible>
-            <AppText variant="row" weight="medium" numberOfLines={1}>
+            <AppText
+              variant="row"
+              weight="medium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {getStatus()}
             </AppText>
             <AppText
@@ -70,6 +81,7 @@ export function PointPickerSheet({
               color="textSecondary"
               numberOfLines={1}
               isTabular
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {point ? formatCoordinates(point) : 'Moving the pin'}
             </AppText>

@@ -11,15 +11,17 @@ import { useServices } from '../../../context/ServicesContext';
 import type { RecentPlace } from '../../../stores/places';
 import { PlaceRow } from './PlaceRow';
 
-export function RecentPlaces({
-  onSelect,
-}: {
+interface RecentPlacesProps {
+  showsHint: boolean;
   onSelect: (place: RecentPlace) => void;
-}) {
+}
+
+export function RecentPlaces({ showsHint, onSelect }: RecentPlacesProps) {
   const { places } = useServices();
   const recentPlaces = useStore(places.store, state => state.value);
 
   if (!recentPlaces) {
+    if (!showsHint) return null;
     return (
       <EmptyState
         icon={Search}

@@ -83,3 +83,15 @@ test('a point can be chosen without a connection', async () => {
     screen.getByRole('button', { name: 'To: Point on the map' })
   ).toBeOnTheScreen();
 });
+
+test('a failed search offers the map instead', async () => {
+  const { device } = await renderAtStart();
+  act(() => device.connectivity.isOnline.set(false));
+
+  await searchFor('larvotto');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Choose on the map' })
+  ).toBeOnTheScreen();
+});

@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     flexBasis: 96,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
   },
 });

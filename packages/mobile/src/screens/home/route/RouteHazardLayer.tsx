@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 import { MapLayers } from '../../../components/map/MapLayers';
+import { useHiddenOverlay } from '../../../components/map/useHiddenOverlay';
 import { useServices } from '../../../context/ServicesContext';
 import type { WarningTarget } from '../../../domain/hazardWarningsIndex';
 import type { OverlayLayer } from '../../../services/device/map';
@@ -21,6 +22,7 @@ const LAYERS: OverlayLayer[] = [
 
 export function RouteHazardLayer({ hazards }: { hazards: WarningTarget[] }) {
   const { homeSheet } = useServices();
+  useHiddenOverlay('hazards');
   const data = useMemo(
     () =>
       buildCollection(
@@ -33,7 +35,6 @@ export function RouteHazardLayer({ hazards }: { hazards: WarningTarget[] }) {
   return (
     <MapLayers
       id="route-hazards"
-      replacedId="hazards"
       level="pins"
       data={data}
       layers={LAYERS}

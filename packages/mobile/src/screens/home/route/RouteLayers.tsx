@@ -2,9 +2,14 @@
 
 import { use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { getFreeHeight } from '../../../components/map/chromeLayout';
 import { MapLine } from '../../../components/map/MapLine';
 import { MapPin } from '../../../components/map/MapPin';
-import { SheetActiveContext } from '../../../components/map/mapScene';
+import {
+  SheetActiveContext,
+  useMapScene,
+} from '../../../components/map/mapScene';
 import { MapSlot } from '../../../components/map/MapSlot';
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { useMapPalette } from '../../../context/PaletteContext';
@@ -29,6 +34,8 @@ interface RouteLayersProps {
 }
 
 const EMPTY_PATH: Position[] = [];
+// On a shorter map the pins would cover the routes.
+const MIN_HEIGHT_FOR_DURATION_PINS = 140;
 
 export function RouteLayers(props: RouteLayersProps) {
   return use(SheetActiveContext) ? <ActiveRouteLayers {...props} /> : null;
@@ -63,6 +70,10 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
   const { outline, position } = useMapPalette();
   const otherRoute = routes.find(route => route !== selectedRoute);
   const hazards = useRouteHazards(routes);
+  const fitsDurationPins = useStore(
+    useMapScene().store,
+    state => getFreeHeight(state) >= MIN_HEIGHT_FOR_DURATION_PINS
+  );
   useRouteCamera({ preview, destination });
 
   return (
@@ -97,16 +108,17 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
       {destination && (
         <DestinationPin id="route-destination" coordinates={destination} />
       )}
-      {routes.map(route => (
-        <RouteDurationPin
-          key={route.kind}
-          route={route}
-          otherRoute={routes.find(other => other !== route)}
-          obstacles={hazards}
-          isSelected={route === selectedRoute}
-          onPress={() => selectRoute(route.kind)}
-        />
-      ))}
+      {fitsDurationPins &&
+        routes.map(route => (
+          <RouteDurationPin
+            key={route.kind}
+            route={route}
+            otherRoute={routes.find(other => other !== route)}
+            obstacles={hazards}
+            isSelected={route === selectedRoute}
+            onPress={() => selectRoute(route.kind)}
+          />
+        ))}
     </>
   );
 }

@@ -1,25 +1,21 @@
 // The routes to a destination, from which navigation or a planned trip starts.
 
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { ListRow } from '../../../components/controls/ListRow';
 import { Notice } from '../../../components/feedback/Notice';
+import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { SheetPanel } from '../../../components/map/SheetPanel';
-import { AppText } from '../../../components/text/AppText';
-import { Icon } from '../../../components/text/Icon';
 import { useServices } from '../../../context/ServicesContext';
-import { formatCount } from '../../../domain/formatting';
 import { useApproximateLocation } from '../../../hooks/useApproximateLocation';
 import { usePermission } from '../../../hooks/usePermission';
 import type { NamedPlace, SheetProps } from '../../../stores/homeSheet';
 import { CURRENT_LOCATION_NAME } from '../places/CurrentLocationRow';
+import { DirectionsRow } from './DirectionsRow';
 import { EndpointsCard } from './EndpointsCard';
 import { RouteLayers } from './RouteLayers';
 import { RouteOptions } from './RouteOptions';
@@ -106,6 +102,39 @@ export function RoutePreviewSheet({
     </Row>
   );
 
+  const directionsRow = route && (
+    <DirectionsRow
+      stepCount={route.steps.length}
+      isExpanded={showsSteps}
+      onPress={() => setShowsSteps(!showsSteps)}
+    />
+  );
+  const overview = (
+    <>
+      {origin ? (
+        <RouteOptions preview={preview} />
+      ) : (
+        <Notice {...locationNotice} />
+      )}
+      <EndpointsCard
+        origin={{
+          name:
+            chosenOrigin?.name ??
+            (origin ? CURRENT_LOCATION_NAME : 'Choose a starting point'),
+          isPlaceholder: !origin,
+          onPress: handleChangeOrigin,
+        }}
+        destination={{
+          name: destination.name,
+          onPress: handleChangeDestination,
+        }}
+      >
+        {directionsRow}
+      </EndpointsCard>
+      {isLargeText && checkInButton}
+    </>
+  );
+
   return (
     <>
       <RouteLayers preview={preview} destination={destination} />
@@ -122,50 +151,16 @@ export function RoutePreviewSheet({
         }
         footer={actions}
       >
-        {origin ? (
-          <RouteOptions preview={preview} />
-        ) : (
-          <Notice {...locationNotice} />
-        )}
-        {isLargeText && checkInButton}
-        <EndpointsCard
-          origin={{
-            name:
-              chosenOrigin?.name ??
-              (origin ? CURRENT_LOCATION_NAME : 'Choose a starting point'),
-            isPlaceholder: !origin,
-            onPress: handleChangeOrigin,
-          }}
-          destination={{
-            name: destination.name,
-            onPress: handleChangeDestination,
-          }}
-        >
-          {route && (
-            <ListRow
-              title="Directions"
-              aria-expanded={showsSteps}
-              trailing={
-                <Row gap="xs">
-                  <AppText variant="detail" color="textSecondary">
-                    {formatCount(route.steps.length, 'step')}
-                  </AppText>
-                  <Icon
-                    icon={showsSteps ? ChevronUp : ChevronDown}
-                    size={18}
-                    color="textSecondary"
-                  />
-                </Row>
-              }
-              onPress={() => setShowsSteps(!showsSteps)}
+        {showsSteps && route ? (
+          <>
+            <Card isPadded={false}>{directionsRow}</Card>
+            <RouteStepList
+              steps={route.steps}
+              destinationName={destination.name}
             />
-          )}
-        </EndpointsCard>
-        {showsSteps && route && (
-          <RouteStepList
-            steps={route.steps}
-            destinationName={destination.name}
-          />
+          </>
+        ) : (
+          overview
         )}
       </SheetPanel>
     </>
