@@ -60,6 +60,11 @@ test('navigation during a trip', async ({ openPhone }) => {
   await navigateUntilWarning(page);
   await captureScreen(page, 'navigation-trip');
 
+  const summary = page.getByRole('button', { name: /^\d+ min/ });
+  await summary.click();
+  await captureScreen(page, 'navigation-trip-steps');
+  await summary.click();
+
   await setServerClockOffset(20 * 60);
   await expect(
     page.getByRole('button', { name: /^Are you safe/ })

@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
     margin: -4,
     transform: [{ rotate: '45deg' }],
   },
-  gap: { width: spacing.m, height: spacing.m },
+  gap: { width: spacing.l, height: spacing.l },
 });

@@ -139,6 +139,8 @@ export function RoutePreviewSheet({
     <>
       <RouteLayers preview={preview} destination={destination} />
       <SheetPanel
+        // The steps and the overview each start scrolled to the top.
+        key={showsSteps ? 'steps' : 'overview'}
         size={showsSteps && route ? 'full' : 'content'}
         title={destination.name}
         onClose={onClose}
