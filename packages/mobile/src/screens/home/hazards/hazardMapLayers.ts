@@ -4,6 +4,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 import {
   createRuler,
+  toCoordinates,
   toPosition,
   type Coordinates,
 } from '../../../domain/geometry';
@@ -13,7 +14,9 @@ import type { MapOverlay, OverlayLayer } from '../../../services/device/map';
 import type { MapPalette } from '../../../theme/mapPalette';
 import { fonts } from '../../../theme/typography';
 
-const CIRCLE_VERTEX_COUNT = 48;
+// At the equator, in a Web Mercator map with 512-pixel tiles.
+const METERS_PER_PIXEL_AT_ZOOM_0 = 78_271.517;
+const MAX_ZOOM = 22;
 
 /** A point counts one hazard, or those of a cluster that the server made. */
 export const HAZARD_CLUSTERING: MapOverlay['cluster'] = {
@@ -39,26 +42,28 @@ export function buildCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
-/** Returns the hotspot's circle, and a label at its southern edge. */
+/**
+ * Returns the hotspot's centre, and a label at its southern edge. The area is a
+ * circle layer, since the map would simplify a polygon until its corners show.
+ */
 export function buildHotspotFeatures(hotspot: CachedHotspot): Feature[] {
   const { id, lat, radiusMeters, crashCount90d } = hotspot;
-  const ruler = createRuler(lat);
-  const getEdgePosition = (bearingDegrees: number) =>
-    ruler.destination(toPosition(hotspot), radiusMeters, bearingDegrees % 360);
-  const ring = Array.from({ length: CIRCLE_VERTEX_COUNT + 1 }, (_, index) =>
-    getEdgePosition((index * 360) / CIRCLE_VERTEX_COUNT)
+  const metersPerPixel =
+    METERS_PER_PIXEL_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180);
+  const southernEdge = createRuler(lat).destination(
+    toPosition(hotspot),
+    radiusMeters,
+    180
   );
   return [
-    {
-      type: 'Feature',
-      properties: { id },
-      geometry: { type: 'Polygon', coordinates: [ring] },
-    },
-    {
-      type: 'Feature',
-      properties: { id, label: formatCrashCount(crashCount90d) },
-      geometry: { type: 'Point', coordinates: getEdgePosition(180) },
-    },
+    buildPointFeature(hotspot, {
+      id,
+      radiusPixelsAtZoom0: radiusMeters / metersPerPixel,
+    }),
+    buildPointFeature(toCoordinates(southernEdge), {
+      id,
+      label: formatCrashCount(crashCount90d),
+    }),
   ];
 }
 
@@ -69,16 +74,24 @@ export function buildHotspotLayers(
   return [
     {
       id: 'hotspot-area',
-      type: 'fill',
-      paint: { 'fill-color': colors.hotspot, 'fill-opacity': 0.2 },
-    },
-    {
-      id: 'hotspot-outline',
-      type: 'line',
+      type: 'circle',
+      filter: ['has', 'radiusPixelsAtZoom0'],
       paint: {
-        'line-color': labelColor,
-        'line-opacity': 0.6,
-        'line-width': 1.5,
+        'circle-radius': [
+          'interpolate',
+          ['exponential', 2],
+          ['zoom'],
+          0,
+          ['get', 'radiusPixelsAtZoom0'],
+          MAX_ZOOM,
+          ['*', ['get', 'radiusPixelsAtZoom0'], 2 ** MAX_ZOOM],
+        ],
+        'circle-pitch-alignment': 'map',
+        'circle-color': colors.hotspot,
+        'circle-opacity': 0.2,
+        'circle-stroke-color': labelColor,
+        'circle-stroke-opacity': 0.6,
+        'circle-stroke-width': 1.5,
       },
     },
     {
