@@ -66,6 +66,7 @@ test('hazard detail', async ({ openPhone }) => {
 
 test('hazard detail without its data', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());
+  await pressHazardAt(page, BOULEVARD_POTHOLE);
   await captureLoadingAndError(
     page,
     { name: 'hazard-detail', path: '/hazards/*' },
@@ -74,6 +75,11 @@ test('hazard detail without its data', async ({ openPhone }) => {
   await captureWithText(page, 'No longer on the map', 'hazard-detail-removed');
 
   await setOnline(page, false);
+  await page.evaluate(() =>
+    window.simulator.services.queryClient.removeQueries({
+      queryKey: ['hazards'],
+    })
+  );
   await pressHazardAt(page, BOULEVARD_POTHOLE);
   await captureWithText(
     page,

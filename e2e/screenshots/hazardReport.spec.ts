@@ -46,6 +46,10 @@ test('the Pothole prompt', async ({ openPhone }) => {
   await expect(page.getByText('Hard jolts')).toBeVisible();
   await captureScreen(page, 'pothole-prompt');
 
+  await pressButton(page, 'Discard all');
+  await captureScreen(page, 'pothole-discard-dialog');
+  await pressButton(page, 'Keep them');
+
   await setOnline(page, false);
   await pressButton(page, 'Confirm point 1');
   await captureScreen(page, 'pothole-prompt-offline');

@@ -108,6 +108,7 @@ test('an SOS to many contacts that is delayed, refused and then expires', async 
   await pressButton(page, 'Send now');
   await captureWithText(page, 'We keep trying', 'panic-delayed');
   releaseRequests();
+  await pressButton(page, /^Your SOS wasn’t sent/);
   await captureWithText(page, /^SOS not sent$/, 'panic-refused');
 
   await page.unrouteAll();

@@ -33,7 +33,7 @@ test('sharing movement', async ({ openPhone }) => {
   await pressButton(page, 'Start sharing');
   await expect(page.getByText('E-mail sent')).toBeVisible();
   await page.evaluate(
-    path => window.simulator.movement.followPath(path, 60, 4),
+    path => window.simulator.movement.followPath(path, 12, 15),
     WALK_PATH
   );
   await page.waitForFunction(() => !window.simulator.movement.isMoving.get());

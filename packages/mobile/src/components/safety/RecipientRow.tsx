@@ -49,24 +49,22 @@ export function RecipientRow({
   return (
     <Column gap="s" style={styles.row}>
       <Row>
-        <Column isFlexible gap="s">
-          <Row>
-            <Avatar name={recipient.name} size={28} />
-            <View style={styles.heading}>
-              <AppText variant="row">{recipient.name}</AppText>
-              {hasStatus && <RecipientStatus recipient={recipient} />}
-            </View>
-          </Row>
-          <Row wraps gap="xs">
-            {sortedDeliveries.map(delivery => (
-              <DeliveryBadge key={delivery.id} delivery={delivery} />
-            ))}
-            {deliveries.length === 0 && (
-              <Badge label="No message sent" tone="warning" icon={Ban} />
-            )}
-          </Row>
-        </Column>
-        {action}
+        <Avatar name={recipient.name} size={28} />
+        <View style={styles.heading}>
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
+            {recipient.name}
+          </AppText>
+          {hasStatus && <RecipientStatus recipient={recipient} />}
+        </View>
+        {action && <View style={styles.action}>{action}</View>}
+      </Row>
+      <Row wraps gap="xs">
+        {sortedDeliveries.map(delivery => (
+          <DeliveryBadge key={delivery.id} delivery={delivery} />
+        ))}
+        {deliveries.length === 0 && (
+          <Badge label="No message sent" tone="warning" icon={Ban} />
+        )}
       </Row>
       {explanation && (
         <AppText variant="detail" color="textSecondary">
@@ -97,4 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.s,
   },
+  name: { maxWidth: '100%' },
+  action: { marginVertical: -spacing.xs },
 });

@@ -8,6 +8,7 @@ import { formatList, getFirstName } from '../../domain/formatting';
 import { radii } from '../../theme/metrics';
 import { ListRow } from '../controls/ListRow';
 import { Row } from '../layout/Row';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { AppText } from '../text/AppText';
 import { Avatar } from '../text/Avatar';
 import { Icon } from '../text/Icon';
@@ -34,13 +35,14 @@ export function TripContactsRow({
   onPress,
 }: TripContactsRowProps) {
   const palette = usePalette();
+  const avatarCount = useIsLargeText() ? 0 : MAX_AVATAR_COUNT;
   const unreachableContacts = contacts.filter(({ isReady }) => !isReady);
   const hasContacts = contacts.length > 0;
   const emptyTitle = onPress ? 'Choose who to alert' : 'Nobody to alert';
   const trailing = (
     <Row gap="xs">
       <View style={styles.avatars}>
-        {contacts.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
+        {contacts.slice(0, avatarCount).map(({ id, name }) => (
           <View key={id} style={[styles.avatar, { borderColor: palette.card }]}>
             <Avatar name={name} size={30} />
           </View>
@@ -68,5 +70,5 @@ export function TripContactsRow({
 
 const styles = StyleSheet.create({
   avatars: { flexDirection: 'row' },
-  avatar: { marginLeft: -6, borderWidth: 2, borderRadius: radii.round },
+  avatar: { marginLeft: -4, borderWidth: 2, borderRadius: radii.round },
 });

@@ -2,26 +2,22 @@
 
 import { formatVehicleName } from '../../domain/driver';
 import type { Schemas } from '../../services/api/types';
-import { ListRow } from '../controls/ListRow';
 import { Avatar } from '../text/Avatar';
+import { BadgeListRow } from './BadgeListRow';
+import { NumberPlate } from './NumberPlate';
 
 interface TripDriverRowProps {
   driver: Schemas['TripDriverResponse'];
   onPress?: () => void;
 }
 
-export function describeDriverVehicle(
-  driver: Schemas['TripDriverResponse']
-): string {
-  return [formatVehicleName(driver), driver.plate].filter(Boolean).join(' · ');
-}
-
 export function TripDriverRow({ driver, onPress }: TripDriverRowProps) {
   return (
-    <ListRow
+    <BadgeListRow
       leading={<Avatar name={driver.displayName} size={32} />}
       title={driver.displayName}
-      subtitle={`Driver · ${describeDriverVehicle(driver)}`}
+      subtitle={`Driver · ${formatVehicleName(driver)}`}
+      badge={driver.plate ? <NumberPlate plate={driver.plate} /> : undefined}
       onPress={onPress}
     />
   );

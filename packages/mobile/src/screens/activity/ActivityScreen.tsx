@@ -1,7 +1,7 @@
 // The Activity tab: what is happening now, who can see the user, and the history.
 
 import { useState } from 'react';
-import { ChipGroup } from '../../components/controls/ChipGroup';
+import { ScrollingChipGroup } from '../../components/controls/ScrollingChipGroup';
 import { PagedList } from '../../components/feedback/PagedList';
 import { Column } from '../../components/layout/Column';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -35,7 +35,7 @@ export function ActivityScreen() {
       <ViewerSection />
       <PlannedTripSection todayMs={todayMs} />
       <Section title="History">
-        <ChipGroup
+        <ScrollingChipGroup
           label="History"
           options={HISTORY_OPTIONS}
           value={resource}

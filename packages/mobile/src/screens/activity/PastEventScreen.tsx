@@ -12,6 +12,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { ListRow } from '../../components/controls/ListRow';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../components/feedback/SkeletonRows';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -39,7 +40,10 @@ export function PastEventScreen({
       title={TITLES[params.kind]}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonRows rowCount={3} layout="rows" />}
+      >
         {event => <EventDetails event={event} />}
       </QueryContent>
     </Screen>

@@ -8,6 +8,7 @@ import { useQuery } from '@tanstack/react-query';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../components/feedback/SkeletonRows';
 import { Screen } from '../../components/layout/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { expireWatch } from '../../domain/watch';
@@ -27,7 +28,10 @@ export function WatchingScreen({
   if (query.data) return <WatchView key={query.data.id} watch={query.data} />;
   return (
     <Screen back={{ onPress: navigation.goBack }}>
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonRows rowCount={3} layout="rows" />}
+      >
         {() => (
           <EmptyState
             icon={Link2Off}

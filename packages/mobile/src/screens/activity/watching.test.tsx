@@ -115,6 +115,14 @@ describe('a share', () => {
     expect(screen.getByText('Stale')).toBeOnTheScreen();
   });
 
+  test('is not called live while the viewer is offline', async () => {
+    const { device } = await openWatch({ lastPoint: buildLocationPoint() });
+
+    act(() => device.connectivity.isOnline.set(false));
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
   test('is live again after a new point', async () => {
     const { publishPoint } = await openWatch({
       lastPoint: buildLocationPoint({ at: getTimeIn(-5) }),

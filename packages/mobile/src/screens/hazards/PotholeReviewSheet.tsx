@@ -5,9 +5,11 @@ import { Button } from '../../components/controls/Button';
 import { HazardIcon } from '../../components/hazards/HazardIcon';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Section } from '../../components/layout/Section';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { MapPin } from '../../components/map/MapPin';
 import { SheetPanel } from '../../components/map/SheetPanel';
 import { useMapCamera } from '../../components/map/useMapCamera';
+import { useServices } from '../../context/ServicesContext';
 import { getBounds, type Coordinates } from '../../domain/geometry';
 import { PointNumber } from './PointNumber';
 import { ReviewPointRow } from './ReviewPointRow';
@@ -24,6 +26,8 @@ const GROUPS = [
 
 export function PotholeReviewSheet({ onClose }: { onClose: () => void }) {
   const { points, confirmPoint, discardPoints } = usePotholeReview();
+  const { feedback } = useServices();
+  const isCompact = useIsCompactLayout();
   const camera = useMapCamera();
   const [framedPoints, setFramedPoints] = useState<Coordinates[]>(() =>
     points.map(point => point.event)
@@ -33,6 +37,17 @@ export function PotholeReviewSheet({ onClose }: { onClose: () => void }) {
   useEffect(() => {
     if (framedPoints.length > 0) camera?.fitBounds(getBounds(framedPoints));
   }, [camera, framedPoints]);
+
+  async function handleDiscardAll() {
+    const isConfirmed = await feedback.askConfirmation({
+      title: `Discard ${openPoints.length} points?`,
+      message: 'They’re deleted from your phone, and nothing is reported.',
+      confirmLabel: 'Yes, discard them',
+      cancelLabel: 'Keep them',
+      isDestructive: true,
+    });
+    if (isConfirmed) discardPoints(openPoints);
+  }
 
   function renderFooter() {
     if (openPoints.length === 0) {
@@ -48,7 +63,7 @@ export function PotholeReviewSheet({ onClose }: { onClose: () => void }) {
           }
           variant="plain"
           size="small"
-          onPress={() => discardPoints(openPoints)}
+          onPress={handleDiscardAll}
         />
       )
     );
@@ -72,7 +87,7 @@ export function PotholeReviewSheet({ onClose }: { onClose: () => void }) {
           points.length === 1 ? 'Was this a pothole?' : 'Were these potholes?'
         }
         subtitle="Nothing is shared until you confirm."
-        leading={<HazardIcon type="pothole" hasTile />}
+        leading={!isCompact && <HazardIcon type="pothole" hasTile />}
         footer={renderFooter()}
         onClose={onClose}
       >

@@ -5,9 +5,9 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { ListRow } from '../../components/controls/ListRow';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { BadgeListRow } from '../../components/safety/BadgeListRow';
 import { Badge } from '../../components/text/Badge';
 import { formatSpeed } from '../../domain/formatting';
 import { formatTimeAgo } from '../../domain/hazardText';
@@ -46,11 +46,11 @@ export function ReviewPointRow({
 
   return (
     <Column>
-      <ListRow
+      <BadgeListRow
         title={age}
         subtitle={`${point.kind === 'jolt' ? 'Jolt' : 'Bump'} of ${event.peakG.toFixed(1)} g at ${speed}`}
         leading={<PointNumber point={point} />}
-        trailing={badge}
+        badge={badge}
         accessibilityHint="Shows this point on the map"
         onPress={onPress}
       />

@@ -83,6 +83,17 @@ describe('the Pothole prompt', () => {
     ]);
   });
 
+  test('Discard all removes the points only once confirmed', async () => {
+    const { device } = await renderAfterJolts([2.2, 2.4]);
+    await finishDrive(device);
+
+    await pressButton('Discard all');
+    expect(screen.queryByText('Discarded')).toBeNull();
+
+    await pressButton('Yes, discard them');
+    expect(screen.getAllByText('Discarded')).toHaveLength(2);
+  });
+
   test('shows an offline confirmation as unsent until it is sent', async () => {
     const { device } = await renderAfterJolts([2.2]);
     await finishDrive(device);

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { ListRow } from '../../components/controls/ListRow';
 import { SelectableRow } from '../../components/controls/SelectableRow';
-import { QueryContent } from '../../components/feedback/QueryContent';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
@@ -14,6 +13,7 @@ import {
   MAX_CONTACT_COUNT,
   type Contact,
 } from '../../domain/contacts';
+import { SheetQueryContent } from './SheetQueryContent';
 import type { ContactSelection } from './useContactSelection';
 
 interface ContactChecklistProps {
@@ -67,7 +67,7 @@ export function ContactChecklist({
   }
 
   return (
-    <QueryContent query={query} skeletonRowCount={2}>
+    <SheetQueryContent query={query} errorTitle="Couldn’t load your contacts">
       {contacts => (
         <RowGroup>
           {contacts.map(renderContact)}
@@ -86,6 +86,6 @@ export function ContactChecklist({
           )}
         </RowGroup>
       )}
-    </QueryContent>
+    </SheetQueryContent>
   );
 }

@@ -57,7 +57,12 @@ export function CountdownRecipients({ contacts }: { contacts: Contact[] }) {
           </Column>
         ))}
       </Row>
-      <AppText variant="compact" color="onSolid" align="center">
+      <AppText
+        variant="compact"
+        color="onSolid"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         By {formatList(channelNames)}
       </AppText>
     </Column>

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button';
 import { Column } from '../../components/layout/Column';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
@@ -20,6 +21,7 @@ export function PanicActiveView() {
   const insets = useSafeAreaInsets();
   const { feedback, panic } = useServices();
   const status = usePanicStatus();
+  const isCompact = useIsCompactLayout();
 
   async function handleSafePress() {
     const isConfirmed = await feedback.askConfirmation({
@@ -32,6 +34,22 @@ export function PanicActiveView() {
     if (isConfirmed) panic.resolveAlert();
   }
 
+  const header = <PanicHeader status={status} />;
+  const resendControl = (
+    <Column gap="s">
+      <Button
+        label="Send SOS again"
+        icon={Siren}
+        variant="destructive"
+        onPress={panic.raiseAlert}
+      />
+      {status.alert && (
+        <AppText variant="detail" color="textSecondary" align="center">
+          Each contact is alerted at most once in 2 minutes.
+        </AppText>
+      )}
+    </Column>
+  );
   // While the SOS is unsent, only the SMS composer reaches anyone.
   const areContactsFirst = status.isUnsent;
   return (
@@ -43,30 +61,19 @@ export function PanicActiveView() {
       }}
     >
       <View style={{ height: insets.top, backgroundColor: palette.sos }} />
-      <ScrollView bounces={false}>
-        <PanicHeader status={status} />
+      {/* A fixed header would leave a compact layout too little room. */}
+      {!isCompact && header}
+      <ScrollView bounces={false} tabIndex={0}>
+        {isCompact && header}
         <Column gap="gutter" style={styles.content}>
+          {status.phase === 'refused' && resendControl}
           {areContactsFirst && <PanicContacts status={status} />}
           <LocationReadout alert={status.alert} />
           {!areContactsFirst && <PanicContacts status={status} />}
-          {status.phase !== 'raising' && (
-            <Column gap="s">
-              <Button
-                label="Send SOS again"
-                icon={Siren}
-                variant="destructive"
-                onPress={panic.raiseAlert}
-              />
-              {status.alert && (
-                <AppText variant="detail" color="textSecondary" align="center">
-                  Each contact is alerted at most once in 2 minutes.
-                </AppText>
-              )}
-            </Column>
-          )}
+          {status.phase === 'active' && resendControl}
         </Column>
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, { borderColor: palette.border }]}>
         <Button
           label="I’m safe"
           icon={ShieldCheck}
@@ -79,6 +86,10 @@ export function PanicActiveView() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.gutter, paddingBottom: spacing.s },
-  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.m },
+  content: { padding: spacing.gutter },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.m,
+    borderTopWidth: 1,
+  },
 });

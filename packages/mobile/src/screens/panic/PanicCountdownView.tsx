@@ -1,7 +1,7 @@
 // Five seconds in which to cancel an SOS.
 
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -23,6 +23,9 @@ import { EmergencyCallButton } from './EmergencyCallButton';
 
 // The height of everything but the dial, at the default text size.
 const CONTENT_HEIGHT = 420;
+// The part of that height that grows with the text size.
+const TEXT_HEIGHT = 170;
+const MAX_FONT_SCALE = 1.5;
 const MIN_DIAL_SIZE = 130;
 const MAX_DIAL_SIZE = 300;
 
@@ -30,6 +33,7 @@ export function PanicCountdownView({ endsAtMs }: { endsAtMs: number }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { panic } = useServices();
   const isOnline = useIsOnline();
   const hasLocation = usePermission('location').isGranted;
@@ -37,14 +41,16 @@ export function PanicCountdownView({ endsAtMs }: { endsAtMs: number }) {
   const contacts = getPanicReadyContacts(allContacts ?? []);
   useBackButton(panic.cancelCountdown);
 
-  const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT;
+  const contentHeight = CONTENT_HEIGHT + TEXT_HEIGHT * (fontScale - 1);
+  const freeHeight = height - insets.top - insets.bottom - contentHeight;
   const dialSize = Math.min(Math.max(freeHeight, MIN_DIAL_SIZE), MAX_DIAL_SIZE);
 
   function getExplanation(): string {
     if (allContacts && contacts.length === 0) {
-      return 'You have no contacts to alert. Call for help now.';
+      return 'You have no contacts to alert.\nCall for help now.';
     }
-    if (!isOnline) return 'You’re offline. It’s sent as soon as you reconnect.';
+    if (!isOnline)
+      return 'You’re offline.\nIt’s sent as soon as you reconnect.';
     return hasLocation
       ? 'Your contacts get your live location when the countdown ends.'
       : 'Your contacts are alerted when the countdown ends.';
@@ -70,18 +76,23 @@ export function PanicCountdownView({ endsAtMs }: { endsAtMs: number }) {
           >
             Sending SOS
           </AppText>
-          <AppText color="onSolid" weight="medium" align="center">
+          <AppText
+            color="onSolid"
+            weight="medium"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {getExplanation()}
           </AppText>
         </Column>
-        <CountdownDial endsAtMs={endsAtMs} size={dialSize} />
-        {contacts.length > 0 ? (
-          <CountdownRecipients contacts={contacts} />
-        ) : (
+        {/* Above the dial, so that it is not mistaken for Cancel. */}
+        {contacts.length === 0 && (
           <Column style={styles.call}>
             <EmergencyCallButton />
           </Column>
         )}
+        <CountdownDial endsAtMs={endsAtMs} size={dialSize} />
+        {contacts.length > 0 && <CountdownRecipients contacts={contacts} />}
       </ScrollView>
       <Column gap="m" style={styles.footer}>
         <Button

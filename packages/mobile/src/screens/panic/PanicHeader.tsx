@@ -7,6 +7,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../context/PaletteContext';
 import { PANIC_UPLOAD_INTERVAL_MS } from '../../domain/trail';
@@ -39,6 +40,7 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
   const palette = usePalette();
   const navigation = useNavigation();
   const hasLocation = usePermission('location').isGranted;
+  const isCompact = useIsCompactLayout();
   const { alert, queuedAtMs } = status;
   const startedAtMs = alert ? Date.parse(alert.startedAt) : queuedAtMs;
   const title = getEmergencyTitle(status);
@@ -57,17 +59,17 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
           />
           <AppText
             role="heading"
-            variant="headline"
+            variant="title"
             weight="bold"
             color="onSolid"
             maxFontSizeMultiplier={1.3}
-            style={styles.title}
+            style={[styles.title, !isCompact && styles.largeTitle]}
           >
             {title}
           </AppText>
           {startedAtMs !== null && <ElapsedTime startedAtMs={startedAtMs} />}
         </Row>
-        <AppText variant="compact" color="onSolid">
+        <AppText variant="compact" color="onSolid" maxFontSizeMultiplier={1.5}>
           {getSubtitle(status, hasLocation)}
         </AppText>
       </Column>
@@ -79,5 +81,6 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
 const styles = StyleSheet.create({
   header: { padding: spacing.gutter, paddingTop: spacing.s },
   titleRow: { marginLeft: -spacing.l },
-  title: { flex: 1, marginLeft: -spacing.s, fontSize: 28, lineHeight: 34 },
+  title: { flex: 1, marginLeft: -spacing.s },
+  largeTitle: { fontSize: 28, lineHeight: 34 },
 });

@@ -2,6 +2,8 @@
 
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { useServices } from '../../context/ServicesContext';
 import type { Recipient } from '../../domain/deliveries';
 import { buildSosText } from '../../domain/panic';
@@ -20,6 +22,7 @@ export function TextContactButton({
   const { location } = useServices();
   const { composeSms } = useExternalActions();
   const { data: contacts } = useContacts();
+  const isLargeText = useIsLargeText();
   const phone = contacts?.find(({ id }) => id === recipient.contactId)?.phone;
   if (!phone) return null;
 
@@ -29,14 +32,20 @@ export function TextContactButton({
     return buildSosText(fix, recipient.linkUrl, Date.now());
   }
 
-  return (
+  const label = `Text ${recipient.name}`;
+  const buttonProps = {
+    icon: MessageSquare,
+    variant: 'secondary',
+    onPress: () => composeSms(phone, buildText()),
+  } as const;
+  return isLargeText ? (
+    <IconButton {...buttonProps} label={label} size={52} />
+  ) : (
     <Button
+      {...buttonProps}
       label="Text"
-      accessibilityLabel={`Text ${recipient.name}`}
-      icon={MessageSquare}
-      variant="secondary"
+      accessibilityLabel={label}
       size="small"
-      onPress={() => composeSms(phone, buildText())}
     />
   );
 }

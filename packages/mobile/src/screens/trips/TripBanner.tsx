@@ -3,6 +3,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { TRIP_APPEARANCES } from '../../components/safety/tripAppearances';
 import { Icon } from '../../components/text/Icon';
 import { useServices } from '../../context/ServicesContext';
@@ -23,6 +24,7 @@ function ActiveTripBanner({ trip }: { trip: ActiveTrip }) {
   const showOnMap = useShowOnMap();
   const sheetKind = useTopSheetKind();
   const { kind, title, body } = useTripMessage(trip);
+  const isCompact = useIsCompactLayout();
   const appearance = TRIP_APPEARANCES[kind];
 
   // These two sheets show the same message, with the trip's controls.
@@ -38,7 +40,12 @@ function ActiveTripBanner({ trip }: { trip: ActiveTrip }) {
       />
     );
     return (
-      <Banner {...appearance} title={title} message={body} trailing={button} />
+      <Banner
+        {...appearance}
+        title={title}
+        message={isCompact ? undefined : body}
+        trailing={button}
+      />
     );
   }
   const isEmergency = appearance.tone === 'emergency';

@@ -5,6 +5,7 @@ import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Route from 'lucide-react-native/icons/route';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
+import { Row } from '../../components/layout/Row';
 import { canStartTrip } from '../../domain/trip';
 import { useActiveTrip } from '../../hooks/useActiveTrip';
 import { usePendingWrites } from '../../hooks/usePendingWrites';
@@ -43,34 +44,38 @@ export function TripDetailActions({ trip, nowMs }: TripDetailActionsProps) {
     return (
       <Notice
         icon={CloudOff}
+        tone="warning"
         title="Cancelled on this phone"
         message="The cancellation hasn’t reached Waykeep yet."
       />
     );
   }
   return (
-    <>
+    <Row>
+      {isPlanned && (
+        <Button
+          label="Cancel trip"
+          variant="destructive"
+          isFlexible
+          onPress={() => cancelTrip(id)}
+        />
+      )}
       {isPlanned && canStartTrip(trip, nowMs) ? (
         <Button
           label="Start now"
           icon={Navigation2}
+          isFlexible
           onPress={() => startPlannedTrip(trip)}
         />
       ) : (
         <Button
           label="Plan it again"
           icon={Route}
+          isFlexible
           variant="secondary"
           onPress={() => showOnMap({ kind: 'planTrip', destination, mode })}
         />
       )}
-      {isPlanned && (
-        <Button
-          label="Cancel trip"
-          variant="destructive"
-          onPress={() => cancelTrip(id)}
-        />
-      )}
-    </>
+    </Row>
   );
 }

@@ -5,6 +5,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../components/feedback/SkeletonRows';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { RowGroup } from '../../components/layout/RowGroup';
@@ -44,7 +45,10 @@ export function TripDetailScreen({
         query.data && <TripDetailActions trip={query.data} nowMs={nowMs} />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonRows rowCount={3} layout="rows" />}
+      >
         {trip => <TripDetailContent trip={trip} nowMs={nowMs} />}
       </QueryContent>
     </Screen>

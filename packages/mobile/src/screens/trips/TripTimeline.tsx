@@ -30,7 +30,7 @@ export function TripTimeline({ trip, nowMs }: TripTimelineProps) {
         subtitle={
           startedAt
             ? `Left at ${formatMoment(startedAt)}`
-            : `Leave at ${formatMoment(trip.departAt)}`
+            : `${endedAt ? 'Planned for' : 'Leave at'} ${formatMoment(trip.departAt)}`
         }
       />
       <ListRow

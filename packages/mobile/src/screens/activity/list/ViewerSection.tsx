@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/controls/ListRow';
 import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Section } from '../../../components/layout/Section';
+import { BadgeListRow } from '../../../components/safety/BadgeListRow';
 import { Avatar } from '../../../components/text/Avatar';
 import { Badge } from '../../../components/text/Badge';
 import { IconCircle } from '../../../components/text/IconCircle';
@@ -36,16 +37,16 @@ function ViewerList() {
       WATCHING_REFETCH_INTERVAL_MS,
   });
 
-  if (!data && !isError) return <SkeletonRows rowCount={1} />;
+  if (!data && !isError) return <SkeletonRows rowCount={1} layout="rows" />;
   return (
     <RowGroup>
       {data?.viewers.map(({ contactId, name, kinds, isWatching }) => (
-        <ListRow
+        <BadgeListRow
           key={contactId}
           leading={<Avatar name={name} />}
           title={name}
           subtitle={`Through your ${formatList(kinds.map(kind => EVENT_NAMES[kind]))}`}
-          trailing={
+          badge={
             isWatching &&
             !isError && <Badge label="Watching" tone="accent" icon={Eye} />
           }
@@ -62,7 +63,7 @@ function ViewerList() {
         <ListRow
           leading={<IconCircle icon={Lock} tone="success" />}
           title="Nobody right now"
-          subtitle="Contacts see your location only during a share, an SOS or a trip alert."
+          subtitle="Only during a share, SOS or trip alert"
         />
       )}
     </RowGroup>

@@ -1,7 +1,7 @@
 // An alert or a share from another person.
 
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from '../../../components/controls/ListRow';
+import { BadgeListRow } from '../../../components/safety/BadgeListRow';
 import { Avatar } from '../../../components/text/Avatar';
 import { Badge } from '../../../components/text/Badge';
 import type { WatchSummary } from '../../../domain/watch';
@@ -18,11 +18,11 @@ export function WatchRow({ watch, todayMs }: WatchRowProps) {
   const { state, summary } = describeWatch(watch, todayMs);
   const { label, tone } = WATCH_APPEARANCES[state];
   return (
-    <ListRow
+    <BadgeListRow
       leading={<Avatar name={watch.travellerName} />}
       title={watch.travellerName}
       subtitle={summary}
-      trailing={<Badge label={label} tone={tone} />}
+      badge={<Badge label={label} tone={tone} />}
       onPress={() => navigation.navigate('Watching', { watchId: watch.id })}
     />
   );

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { ListRow } from '../../../components/controls/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
+import { useIsCompactLayout } from '../../../components/layout/useIsCompactLayout';
 import { MapLayout } from '../../../components/map/MapLayout';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { TripDriverRow } from '../../../components/safety/TripDriverRow';
@@ -41,6 +42,8 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
   const alertDetail = trip
     ? `Due at ${formatTimeWithDay(trip.expectedArriveAt, todayMs)}`
     : summary;
+  // An alert's longer title needs the avatar's room in a compact layout.
+  const hidesAvatar = useIsCompactLayout() && isAlert(watch);
   const Actions = isAlert(watch) ? AlertActions : ShareActions;
 
   return (
@@ -51,9 +54,9 @@ export function LiveWatchView({ watch }: { watch: Watch }) {
       <SheetPanel
         title={isAlert(watch) ? `${firstName} ${headline}` : travellerName}
         subtitle={
-          isAlert(watch) ? `${travellerName} · ${alertDetail}` : summary
+          isAlert(watch) ? `${alertDetail} · ${travellerName}` : summary
         }
-        leading={<Avatar name={travellerName} size={48} />}
+        leading={!hidesAvatar && <Avatar name={travellerName} size={48} />}
         trailing={!isAlert(watch) && <WatchStatusBadge {...trackProps} />}
         footer={<Actions {...trackProps} />}
       >

@@ -10,7 +10,7 @@ import { FigureRow } from '../../../components/layout/FigureRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { formatAge, formatSpeed } from '../../../domain/formatting';
 import { formatTimeWithDay } from '../../../domain/tripSchedule';
-import type { TrackPoint } from '../../../domain/watch';
+import { isAlert, type TrackPoint } from '../../../domain/watch';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSetting } from '../../../hooks/useSetting';
@@ -36,12 +36,17 @@ export function TrackReadouts({ watch, trackStore }: TrackProps) {
       />
     );
   }
+  const locationRow = (
+    <LocationRow watch={watch} point={lastPoint} isStale={isStale} />
+  );
   return (
     <>
       {isStale && <StaleNotice point={lastPoint} />}
       <RowGroup>
+        {/* In an alert, the location matters most. */}
+        {isAlert(watch) && locationRow}
         <Figures point={lastPoint} clockOffsetMs={watch.clockOffsetMs} />
-        <LocationRow watch={watch} point={lastPoint} isStale={isStale} />
+        {!isAlert(watch) && locationRow}
       </RowGroup>
     </>
   );

@@ -1,10 +1,11 @@
 // Every note of a hazard, a page at a time.
 
 import { Button } from '../../../components/controls/Button';
-import { QueryContent } from '../../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
 import { useServices } from '../../../context/ServicesContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { fetchHazardNotes } from '../../../services/api/hazards';
+import { SheetQueryContent } from '../SheetQueryContent';
 import { NoteRow } from './NoteRow';
 
 export function AllHazardNotes({ hazardId }: { hazardId: string }) {
@@ -14,11 +15,15 @@ export function AllHazardNotes({ hazardId }: { hazardId: string }) {
   );
   return (
     <>
-      <QueryContent query={query} skeletonRowCount={2}>
+      <SheetQueryContent
+        query={query}
+        errorTitle="Couldn’t load the notes"
+        skeleton={<SkeletonRows rowCount={2} />}
+      >
         {({ items }) =>
           items.map(note => <NoteRow key={note.id} note={note} />)
         }
-      </QueryContent>
+      </SheetQueryContent>
       {query.hasNextPage && (
         <Button
           label={

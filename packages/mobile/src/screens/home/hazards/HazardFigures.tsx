@@ -2,7 +2,7 @@
 
 import { FigureRow } from '../../../components/layout/FigureRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
-import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
+import { useIsCompactLayout } from '../../../components/layout/useIsCompactLayout';
 import { formatAge } from '../../../domain/formatting';
 import type { CachedHazard } from '../../../domain/hazardCache';
 import { formatTimeAgo } from '../../../domain/hazardText';
@@ -11,7 +11,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 export function HazardFigures({ hazard }: { hazard: CachedHazard }) {
   const { confirmations, createdAt, lastConfirmedAt } = hazard;
   const nowMs = useCurrentTime(10_000);
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompactLayout();
   const figures = [
     {
       value: String(confirmations),
@@ -22,7 +22,7 @@ export function HazardFigures({ hazard }: { hazard: CachedHazard }) {
   ];
   return (
     <RowGroup>
-      <FigureRow figures={isNarrow ? figures.slice(0, 2) : figures} />
+      <FigureRow figures={isCompact ? figures.slice(0, 2) : figures} />
     </RowGroup>
   );
 }

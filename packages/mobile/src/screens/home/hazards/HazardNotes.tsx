@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { TextLink } from '../../../components/controls/TextLink';
 import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
+import { Column } from '../../../components/layout/Column';
 import { Section } from '../../../components/layout/Section';
 import { AppText } from '../../../components/text/AppText';
 import { usePendingWrites } from '../../../hooks/usePendingWrites';
@@ -67,10 +68,12 @@ export function HazardNotes({ hazardId, hazardQuery }: HazardNotesProps) {
       title={showsAll ? 'All notes' : 'Latest notes'}
       accessory={renderAccessory()}
     >
-      {[...queuedNotes].reverse().map(({ id, body }) => (
-        <QueuedNoteRow key={id} text={String(body.text)} />
-      ))}
-      {renderNotes()}
+      <Column gap="m">
+        {[...queuedNotes].reverse().map(({ id, body }) => (
+          <QueuedNoteRow key={id} text={String(body.text)} />
+        ))}
+        {renderNotes()}
+      </Column>
     </Section>
   );
 }

@@ -34,7 +34,6 @@ export function HazardTypeTiles({
       role={isChoice ? 'radiogroup' : 'group'}
       aria-label="Type of hazard"
       align="stretch"
-      wraps
     >
       {TILES.map(({ type, label }) => (
         <Touchable
@@ -50,6 +49,7 @@ export function HazardTypeTiles({
             <AppText
               variant={isChoice ? 'compact' : 'row'}
               weight="semiBold"
+              maxFontSizeMultiplier={1.3}
               color={type === selectedType ? 'accent' : 'text'}
             >
               {label}
@@ -62,7 +62,7 @@ export function HazardTypeTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%' },
+  tile: { flex: 1 },
   card: {
     alignItems: 'center',
     gap: spacing.xs,

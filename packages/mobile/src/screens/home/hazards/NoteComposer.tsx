@@ -3,11 +3,12 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CarFront from 'lucide-react-native/icons/car-front';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextField } from '../../../components/controls/TextField';
 import { Notice } from '../../../components/feedback/Notice';
+import { Column } from '../../../components/layout/Column';
 import { AppText } from '../../../components/text/AppText';
 import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
@@ -52,6 +53,7 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
       maxLength={maxLength}
       readOnly={isPending}
       multiline
+      maxFontSizeMultiplier={1.5}
       numberOfLines={draft ? 3 : 1}
       enterKeyHint="send"
       submitBehavior="blurAndSubmit"
@@ -59,28 +61,26 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
       onChangeText={setDraft}
       onSubmitEditing={handleSend}
       accessory={
-        <>
+        <Column align="center" style={draft !== '' && styles.draftAccessory}>
+          {draft !== '' && (
+            <IconButton
+              icon={ArrowUp}
+              label="Send note"
+              variant="secondary"
+              size={34}
+              isDisabled={!canSend}
+              onPress={handleSend}
+            />
+          )}
           <AppText
             variant="detail"
             color="textSecondary"
             isTabular
-            style={styles.counter}
+            maxFontSizeMultiplier={1.3}
           >
             {draft.length}/{maxLength}
           </AppText>
-          {draft !== '' && (
-            <View style={styles.sendButton}>
-              <IconButton
-                icon={ArrowUp}
-                label="Send note"
-                variant="secondary"
-                size={34}
-                isDisabled={!canSend}
-                onPress={handleSend}
-              />
-            </View>
-          )}
-        </>
+        </Column>
       }
     />
   );
@@ -88,6 +88,5 @@ export function NoteComposer({ hazardId }: { hazardId: string }) {
 
 const styles = StyleSheet.create({
   input: { minHeight: MIN_TOUCH_SIZE },
-  counter: { flexShrink: 0 },
-  sendButton: { marginLeft: -spacing.s, marginRight: -spacing.m },
+  draftAccessory: { marginHorizontal: -spacing.xs, paddingBottom: spacing.xs },
 });

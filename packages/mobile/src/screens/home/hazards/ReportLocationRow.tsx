@@ -4,6 +4,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { ListRow } from '../../../components/controls/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
+import { useIsCompactLayout } from '../../../components/layout/useIsCompactLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { useServices } from '../../../context/ServicesContext';
@@ -24,6 +25,7 @@ export function ReportLocationRow({
 }: ReportLocationRowProps) {
   const { homeSheet } = useServices();
   const description = useLocationDescription(coordinates).data;
+  const isCompact = useIsCompactLayout();
   const knownTitle = isChosen ? 'Chosen location' : 'Your location';
 
   function handlePress() {
@@ -50,7 +52,7 @@ export function ReportLocationRow({
           />
         }
         trailing={
-          coordinates ? (
+          coordinates && !isCompact ? (
             <AppText variant="compact" weight="semiBold" color="accent">
               Change
             </AppText>

@@ -19,5 +19,8 @@ export function usePlaceSubtitle(
       ? 'Here'
       : `${formatDistance(meters, units)} away`;
   });
-  return [street, distance].filter(Boolean).join(' · ');
+  // No-break spaces keep the distance on one line.
+  return [street, distance?.replaceAll(' ', '\u00a0')]
+    .filter(Boolean)
+    .join(' · ');
 }

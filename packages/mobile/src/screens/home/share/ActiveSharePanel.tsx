@@ -9,11 +9,9 @@ import Link from 'lucide-react-native/icons/link';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radio from 'lucide-react-native/icons/radio';
 import Timer from 'lucide-react-native/icons/timer';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Notice } from '../../../components/feedback/Notice';
-import { QueryContent } from '../../../components/feedback/QueryContent';
 import { FigureRow } from '../../../components/layout/FigureRow';
 import { Row } from '../../../components/layout/Row';
 import { RowGroup } from '../../../components/layout/RowGroup';
@@ -29,6 +27,7 @@ import { useResendDeliveries } from '../../../hooks/useResendDeliveries';
 import { getShareQuery } from '../../../services/api/shares';
 import type { ActiveShare } from '../../../stores/sharing';
 import { LocationPermissionNotice } from '../menu/LocationPermissionNotice';
+import { SheetQueryContent } from '../SheetQueryContent';
 import { ShareTrail } from './ShareTrail';
 import { useShareStatus } from './useShareStatus';
 
@@ -88,24 +87,22 @@ export function ActiveSharePanel({ share, onClose }: ActiveSharePanelProps) {
   }
 
   const footer = (
-    <Row wraps>
-      <View style={styles.footerButton}>
-        <Button
-          label="Amenities"
-          icon={Fuel}
-          variant="secondary"
-          onPress={() => homeSheet.openSheet({ kind: 'amenities' })}
-        />
-      </View>
-      <View style={styles.footerButton}>
-        <Button
-          label="Stop"
-          accessibilityLabel="Stop sharing"
-          icon={CircleStop}
-          variant="destructive"
-          onPress={handleStop}
-        />
-      </View>
+    <Row>
+      <Button
+        label="Amenities"
+        icon={Fuel}
+        variant="secondary"
+        isFlexible
+        onPress={() => homeSheet.openSheet({ kind: 'amenities' })}
+      />
+      <Button
+        label="Stop"
+        accessibilityLabel="Stop sharing"
+        icon={CircleStop}
+        variant="destructive"
+        isFlexible
+        onPress={handleStop}
+      />
     </Row>
   );
 
@@ -145,7 +142,10 @@ export function ActiveSharePanel({ share, onClose }: ActiveSharePanelProps) {
             ]}
           />
         </RowGroup>
-        <QueryContent query={query} skeletonRowCount={2}>
+        <SheetQueryContent
+          query={query}
+          errorTitle="Couldn’t check who got your link"
+        >
           {details => (
             <RecipientList
               recipients={details.recipients}
@@ -154,10 +154,8 @@ export function ActiveSharePanel({ share, onClose }: ActiveSharePanelProps) {
               renderAction={renderCopyButton}
             />
           )}
-        </QueryContent>
+        </SheetQueryContent>
       </SheetPanel>
     </>
   );
 }
-
-const styles = StyleSheet.create({ footerButton: { flexGrow: 1 } });

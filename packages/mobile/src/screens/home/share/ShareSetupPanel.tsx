@@ -41,6 +41,10 @@ export function ShareSetupPanel({ onClose }: { onClose: () => void }) {
       start.mutate({ viewerContactIds, durationMinutes });
   }
 
+  const durationText =
+    durationMinutes === null
+      ? 'until you stop'
+      : `for ${formatTravelTime(durationMinutes * 60)}`;
   const footer = (
     <>
       <InlineError
@@ -59,7 +63,7 @@ export function ShareSetupPanel({ onClose }: { onClose: () => void }) {
   return (
     <SheetPanel
       title="Share movement"
-      subtitle="Each contact gets a link to your live position."
+      subtitle={`Your live position, ${durationText}`}
       onClose={onClose}
       footer={footer}
     >

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildContact } from '../../../../dev/fakes/server/contactRoutes';
+import { FakeHttpError } from '../../../../dev/fakes/server/FakeRouter';
 import { FakeServer } from '../../../../dev/fakes/server/FakeServer';
 import { buildRecipient } from '../../../../dev/fakes/server/panicRoutes';
 import { buildShare } from '../../../../dev/fakes/server/shareRoutes';
@@ -47,6 +48,16 @@ test('a share has the chosen contacts and duration', async () => {
   });
 });
 
+test('the form’s heading states the chosen duration', async () => {
+  await openShareSetup();
+
+  await user.press(screen.getByRole('radio', { name: 'Until I stop' }));
+
+  expect(
+    screen.getByText('Your live position, until you stop')
+  ).toBeOnTheScreen();
+});
+
 test('a contact with sharing switched off cannot be chosen', async () => {
   await openShareSetup([buildContact({ onShare: false })]);
 
@@ -66,6 +77,24 @@ test('the sheet counts who is watching', async () => {
   await openActiveShare();
 
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+});
+
+test('Try again loads the recipients after a failure', async () => {
+  const server = new FakeServer();
+  server.shares.saveShare(buildShare({ recipients: [buildRecipient()] }));
+  const restoreRoute = server.failRoute(
+    'GET',
+    '/share-sessions/:id',
+    new FakeHttpError(500, 'internal_error')
+  );
+  await renderApp({ server });
+  await pressButton(/^Sharing/);
+  await advanceTime(2000);
+  restoreRoute();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Sofia Rossi')).toBeOnTheScreen();
 });
 
 test('Copy link copies that contact’s own link', async () => {

@@ -4,7 +4,6 @@ import { useQuery } from '@tanstack/react-query';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/controls/Button';
-import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Row } from '../../../components/layout/Row';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Section } from '../../../components/layout/Section';
@@ -25,6 +24,7 @@ import { useTripMessage } from '../../../hooks/useTripMessage';
 import { getTripQuery } from '../../../services/api/trips';
 import type { SheetProps } from '../../../stores/homeSheet';
 import { TRIP_MODES } from '../route/tripModes';
+import { SheetQueryContent } from '../SheetQueryContent';
 import { TripButtons } from './TripButtons';
 import { TripOverview } from './TripOverview';
 import { TripPermissionNotice } from './TripPermissionNotice';
@@ -77,7 +77,10 @@ function ActiveTripPanel({ trip, onClose }: ActiveTripPanelProps) {
         <TripStatusCard {...message} />
         {hasAlerted && contacts.length > 0 && (
           <Section title="Contacts">
-            <QueryContent query={tripQuery} skeletonRowCount={2}>
+            <SheetQueryContent
+              query={tripQuery}
+              errorTitle="Couldn’t check who got the alert"
+            >
               {({ recipients, deliveries }) => (
                 <RecipientList
                   recipients={recipients}
@@ -85,7 +88,7 @@ function ActiveTripPanel({ trip, onClose }: ActiveTripPanelProps) {
                   onResend={resendDeliveries}
                 />
               )}
-            </QueryContent>
+            </SheetQueryContent>
           </Section>
         )}
         {!hasAlerted && (

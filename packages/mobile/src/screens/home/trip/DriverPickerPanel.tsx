@@ -6,16 +6,17 @@ import { useState } from 'react';
 import { SearchField } from '../../../components/controls/SearchField';
 import { SelectableRow } from '../../../components/controls/SelectableRow';
 import { Notice } from '../../../components/feedback/Notice';
-import { QueryContent } from '../../../components/feedback/QueryContent';
+import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { SheetPanel } from '../../../components/map/SheetPanel';
-import { describeDriverVehicle } from '../../../components/safety/TripDriverRow';
 import { AppText } from '../../../components/text/AppText';
 import { Avatar } from '../../../components/text/Avatar';
 import { useServices } from '../../../context/ServicesContext';
 import { MAX_DRIVER_QUERY_LENGTH } from '../../../domain/driver';
+import { formatVehicleName } from '../../../domain/driver';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { fetchDrivers } from '../../../services/api/drivers';
+import { SheetQueryContent } from '../SheetQueryContent';
 
 interface DriverPickerPanelProps {
   driverId: string | null;
@@ -64,7 +65,11 @@ export function DriverPickerPanel({
           onPress={() => handleSelect(null)}
         />
       </RowGroup>
-      <QueryContent query={driversQuery}>
+      <SheetQueryContent
+        query={driversQuery}
+        errorTitle="Couldn’t load the drivers"
+        skeleton={<SkeletonRows layout="rows" />}
+      >
         {({ items, nextCursor }) =>
           items.length === 0 ? (
             <Notice
@@ -81,7 +86,9 @@ export function DriverPickerPanel({
                     role="radio"
                     leading={<Avatar name={driver.displayName} size={32} />}
                     title={driver.displayName}
-                    subtitle={describeDriverVehicle(driver)}
+                    subtitle={[formatVehicleName(driver), driver.plate]
+                      .filter(Boolean)
+                      .join(' · ')}
                     isSelected={driver.id === driverId}
                     onPress={() => handleSelect(driver.id)}
                   />
@@ -95,7 +102,7 @@ export function DriverPickerPanel({
             </>
           )
         }
-      </QueryContent>
+      </SheetQueryContent>
     </SheetPanel>
   );
 }

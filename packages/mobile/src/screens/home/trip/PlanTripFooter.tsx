@@ -2,7 +2,6 @@
 
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
-import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../../components/controls/Button';
 import { InlineError } from '../../../components/feedback/InlineError';
 import { Row } from '../../../components/layout/Row';
@@ -33,13 +32,7 @@ export function PlanTripFooter({
   };
 
   if (!form.destination) {
-    return (
-      <Button
-        label="Choose destination"
-        icon={Search}
-        onPress={onChooseDestination}
-      />
-    );
+    return <Button label="Choose destination" onPress={onChooseDestination} />;
   }
   if (leavesNow && hasOtherTrip) {
     return (

@@ -1,6 +1,7 @@
 // Plan trip: the route, the times and who a missed check-in alerts.
 
 import { useState } from 'react';
+import { useIsCompactLayout } from '../../../components/layout/useIsCompactLayout';
 import { SheetPanel } from '../../../components/map/SheetPanel';
 import { AppText } from '../../../components/text/AppText';
 import type { SheetProps } from '../../../stores/homeSheet';
@@ -27,6 +28,8 @@ export function PlanTripSheet(props: SheetProps<'planTrip'>) {
     onSaved: props.onClose,
   });
   const { preview, destination } = form;
+  // Where both do not fit, the times and contacts come before the routes.
+  const areRoutesFirst = !useIsCompactLayout() && !preview.error;
   const routeOptions = <RouteOptions preview={preview} />;
 
   return (
@@ -54,20 +57,18 @@ export function PlanTripSheet(props: SheetProps<'planTrip'>) {
             />
           }
         >
-          {!preview.error && routeOptions}
+          {areRoutesFirst && routeOptions}
           <TripPlanCard
             form={form}
             search={search}
             onEditAlerts={showAlertsPanel}
           />
-          {preview.error ? (
-            <>
-              <AppText variant="detail" color="textSecondary">
-                Check-in alerts need no route, only your arrival time.
-              </AppText>
-              {routeOptions}
-            </>
-          ) : null}
+          {!areRoutesFirst && routeOptions}
+          {preview.error && (
+            <AppText variant="detail" color="textSecondary">
+              Check-in alerts need no route, only your arrival time.
+            </AppText>
+          )}
           <TripPermissionNotice />
         </SheetPanel>
       )}

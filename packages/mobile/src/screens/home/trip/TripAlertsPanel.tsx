@@ -2,8 +2,8 @@
 
 import CarFront from 'lucide-react-native/icons/car-front';
 import { Button } from '../../../components/controls/Button';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { ListRow } from '../../../components/controls/ListRow';
+import { ScrollingChipGroup } from '../../../components/controls/ScrollingChipGroup';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Section } from '../../../components/layout/Section';
 import { SheetPanel } from '../../../components/map/SheetPanel';
@@ -50,7 +50,7 @@ export function TripAlertsPanel({
         title="Grace after arrival"
         footnote={`Waykeep asks “Are you safe?” ${promptTime}. Without an answer in ${ANSWER_TIMEOUT_MINUTES} minutes, your contacts get your last location, even if your phone is off.`}
       >
-        <ChipGroup
+        <ScrollingChipGroup
           label="Grace after arrival"
           options={GRACE_OPTIONS}
           value={form.graceMinutes}

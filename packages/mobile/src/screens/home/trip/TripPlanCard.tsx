@@ -1,11 +1,15 @@
 // Both ends of the trip with their times, the contacts to alert and the driver.
 
 import { addMinutes } from 'date-fns/addMinutes';
+import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../../../components/controls/DateTimeField';
 import { Divider } from '../../../components/layout/Divider';
+import { Row } from '../../../components/layout/Row';
+import { useIsCompactLayout } from '../../../components/layout/useIsCompactLayout';
 import { TripContactsRow } from '../../../components/safety/TripContactsRow';
 import { formatClockTime } from '../../../domain/formatting';
 import { formatTimeWithDay } from '../../../domain/tripSchedule';
+import { spacing } from '../../../theme/metrics';
 import { EndpointsCard } from '../route/EndpointsCard';
 import { ChosenDriverRow } from './ChosenDriverRow';
 import type { EndpointSearch } from './useEndpointSearch';
@@ -27,6 +31,7 @@ export function TripPlanCard({
 }: TripPlanCardProps) {
   const { origin, destination, deadline, driverId, nowMs } = form;
   const { departAt, arriveAt, leavesNow } = form.schedule;
+  const hasSeparateTimes = useIsCompactLayout();
 
   const departureField = (
     <DateTimeField
@@ -56,15 +61,24 @@ export function TripPlanCard({
         name: origin?.name ?? 'Where from?',
         isPlaceholder: !origin,
         onPress: search.chooseOrigin,
-        trailing: departureField,
+        trailing: !hasSeparateTimes && departureField,
       }}
       destination={{
         name: destination?.name ?? 'Where to?',
         isPlaceholder: !destination,
         onPress: search.chooseDestination,
-        trailing: destination && arrivalField,
+        trailing: !hasSeparateTimes && destination && arrivalField,
       }}
     >
+      {hasSeparateTimes && (
+        <>
+          <Row wraps gap="xs" justify="space-between" style={styles.times}>
+            {departureField}
+            {destination && arrivalField}
+          </Row>
+          <Divider />
+        </>
+      )}
       <TripContactsRow
         contacts={form.contactSelection.selectedContacts}
         condition={
@@ -83,3 +97,11 @@ export function TripPlanCard({
     </EndpointsCard>
   );
 }
+
+const styles = StyleSheet.create({
+  times: {
+    paddingLeft: spacing.l,
+    paddingRight: spacing.m,
+    paddingVertical: 2,
+  },
+});

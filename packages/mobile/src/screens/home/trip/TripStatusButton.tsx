@@ -37,7 +37,12 @@ function ActiveTripStatusButton({ trip }: { trip: ActiveTrip }) {
   return (
     <Touchable onPress={handlePress} style={styles.line}>
       <Icon icon={TRIP_APPEARANCES.onTime.icon} color="accent" />
-      <AppText variant="row" color="accent" isTabular>
+      <AppText
+        variant="row"
+        color="accent"
+        isTabular
+        maxFontSizeMultiplier={1.4}
+      >
         {message.title}
       </AppText>
       <Icon icon={ChevronRight} size={16} color="accent" />

@@ -12,6 +12,9 @@ import { usePalette } from '../../../context/PaletteContext';
 import type { TripMessage } from '../../../domain/tripMessages';
 import { radii, spacing } from '../../../theme/metrics';
 
+// Check in is below the card, and both have to fit a sheet.
+const MAX_FONT_SCALE = 1.4;
+
 export function TripStatusCard({ kind, title, body }: TripMessage) {
   const palette = usePalette();
   const { icon, tone } = TRIP_APPEARANCES[kind];
@@ -26,15 +29,25 @@ export function TripStatusCard({ kind, title, body }: TripMessage) {
       style={[styles.card, { backgroundColor: palette.sos }]}
     >
       <Row>
-        <Icon icon={icon} size={24} color="onSolid" />
+        <Icon
+          icon={icon}
+          size={24}
+          color="onSolid"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
         <AppText
           variant={kind === 'overdue' ? 'headline' : 'title'}
           color="onSolid"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </AppText>
       </Row>
-      <AppText variant="compact" color="onSolid">
+      <AppText
+        variant="compact"
+        color="onSolid"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {body}
       </AppText>
     </Column>
