@@ -2,8 +2,9 @@
 
 import shutil
 from collections import defaultdict
-from collections.abc import Collection, Hashable, Sequence
+from collections.abc import Collection, Hashable, Iterator, Sequence
 from contextlib import suppress
+from itertools import batched
 from pathlib import Path
 from typing import Any
 from uuid import UUID
@@ -15,6 +16,7 @@ from waykeep.core.config import Settings
 from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import (
     MAX_SNAP_DISTANCE_METERS,
+    AreaPenalty,
     NoRouteError,
     OutsideGraphError,
     Route,
@@ -28,6 +30,7 @@ from waykeep.gateways.valhalla_responses import parse_matrix, parse_route
 
 COSTINGS_BY_MODE = {TripMode.DRIVE: "auto", TripMode.BUS: "bus", TripMode.WALK: "pedestrian"}
 MAX_PENALIZED_ROAD_COUNT = 100
+LOCATE_BATCH_SIZE = 5
 WALKING_SPEED_KMH = 5
 
 NO_EDGE_NEAR_LOCATION_ERROR_CODE = 171
@@ -149,24 +152,34 @@ class ValhallaRoutingService:
         except NoRouteError:
             return [None] * len(destinations)
 
+    def locate_edges(
+        self, graph_id: UUID, parameters: RouteParameters
+    ) -> Iterator[tuple[AreaPenalty, list[Any]]]:
+        """Yield each penalty with its edges. Batches let the caller stop once it has enough."""
+        for penalties in batched(parameters.penalties, LOCATE_BATCH_SIZE):
+            request = {
+                "locations": [
+                    format_location(penalty.center, radius=round(penalty.radius_meters))
+                    for penalty in penalties
+                ],
+                "costing": COSTINGS_BY_MODE[parameters.mode],
+                "verbose": True,
+            }
+            locations = self.run_action(graph_id, "locate", request)
+            for penalty, location in zip(penalties, locations, strict=True):
+                yield penalty, location["edges"] or []
+
     def compute_cost_factors(self, graph_id: UUID, parameters: RouteParameters) -> list[CostFactor]:
         """Express the penalties as cost factors on road shapes, in both directions."""
-        request = {
-            "locations": [
-                format_location(penalty.center, radius=round(penalty.radius_meters))
-                for penalty in parameters.penalties
-            ],
-            "costing": COSTINGS_BY_MODE[parameters.mode],
-            "verbose": True,
-        }
-        locations = self.run_action(graph_id, "locate", request)
         factors_by_shape: dict[str, float] = defaultdict(lambda: 1.0)
-        for penalty, location in zip(parameters.penalties, locations, strict=True):
+        for penalty, edges in self.locate_edges(graph_id, parameters):
             # The two directions of a road share one shape.
-            edges_by_shape = {edge["edge_info"]["shape"]: edge for edge in location["edges"] or []}
+            edges_by_shape = {edge["edge_info"]["shape"]: edge for edge in edges}
             for shape, edge in edges_by_shape.items():
                 travel_seconds = estimate_edge_seconds(edge["edge"], parameters.mode)
                 factors_by_shape[shape] += penalty.penalty_seconds / travel_seconds
+            if len(factors_by_shape) >= MAX_PENALIZED_ROAD_COUNT:
+                break
         return [
             {
                 "type": "Feature",

@@ -22,7 +22,8 @@ USE_SPHEROID = False
 SEGMENTS_PER_SECTION = 16
 # The subquery hides the parameter from the planner, which would otherwise plan each execution.
 PATH_WKB = select(bindparam("path_wkb", type_=LargeBinary)).scalar_subquery()
-PATH_LINES = func.ST_Dump(func.ST_GeomFromWKB(PATH_WKB, WGS84_SRID)).table_valued("geom")
+PATH_GEOMETRY = func.ST_GeomFromWKB(PATH_WKB, WGS84_SRID)
+PATH_LINES = func.ST_Dump(PATH_GEOMETRY).table_valued("geom")
 PATH_SECTIONS = select(func.geography(PATH_LINES.c.geom).label("line")).cte("path_sections")
 # Byte order, geometry type and element count.
 WKB_HEADER = struct.Struct("<BII")

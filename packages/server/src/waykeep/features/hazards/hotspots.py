@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from datetime import datetime, timedelta
 from functools import cache
+from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
@@ -10,6 +11,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
+    Integer,
     Select,
     Text,
     Uuid,
@@ -23,6 +25,7 @@ from waykeep.core.clock import get_current_time
 from waykeep.core.database import fetch_rows
 from waykeep.core.distance import Position, calculate_distance_meters
 from waykeep.features.hazards.areas import (
+    PATH_GEOMETRY,
     PATH_SECTIONS,
     BoundingBox,
     build_box_condition,
@@ -38,6 +41,7 @@ MAX_CELL_COUNT = 2000
 MAX_HOTSPOT_COUNT = 500
 # Crashes this far outside an area can belong to a hotspot that reaches into it.
 SEARCH_MARGIN_METERS = 1500
+CIRCLE_TYPES = {"id": Uuid, "lat": Double, "lng": Double, "radius_meters": Integer}
 CELLS_ADAPTER = TypeAdapter(dict[int, set[Crash]])
 
 
@@ -65,21 +69,25 @@ def list_hotspots_along_path(
     if not hotspots:
         return []
 
-    circles = (
-        func.unnest(
-            cast([hotspot.id for hotspot in hotspots], ARRAY(Uuid)),
-            cast([hotspot.lat for hotspot in hotspots], ARRAY(Double)),
-            cast([hotspot.lng for hotspot in hotspots], ARRAY(Double)),
-            cast([hotspot.radius_meters for hotspot in hotspots], ARRAY(Double)),
-        )
-        .table_valued("id", "lat", "lng", "radius_meters")
-        .render_derived()
-    )
-    center = func.geography(func.ST_Point(circles.c.lng, circles.c.lat))
-    is_entered = build_distance_condition(center, PATH_SECTIONS.c.line, circles.c.radius_meters)
-    statement = select(circles.c.id).join(PATH_SECTIONS, is_entered)
-    entered_ids = {hotspot_id for (hotspot_id,) in fetch_rows(statement, path_parameters)}
+    parameters = {
+        **path_parameters,
+        **{name: [getattr(hotspot, name) for hotspot in hotspots] for name in CIRCLE_TYPES},
+    }
+    entered_ids = {hotspot_id for (hotspot_id,) in fetch_rows(select_entered_ids(), parameters)}
     return [hotspot for hotspot in hotspots if hotspot.id in entered_ids]
+
+
+@cache
+def select_entered_ids() -> Select[UUID]:
+    """Execute it with a path's parameters, and with one list for each name in CIRCLE_TYPES."""
+    arrays = (bindparam(name, type_=ARRAY(type_)) for name, type_ in CIRCLE_TYPES.items())
+    circles = func.unnest(*arrays).table_valued(*CIRCLE_TYPES).render_derived()
+    center = func.geography(func.ST_Point(circles.c.lng, circles.c.lat))
+    # The whole path, which PostGIS indexes once for all the circles.
+    path = select(func.geography(PATH_GEOMETRY)).scalar_subquery()
+    return select(circles.c.id).where(
+        build_distance_condition(center, path, circles.c.radius_meters)
+    )
 
 
 @cache
