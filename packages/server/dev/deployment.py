@@ -65,9 +65,9 @@ class Deployment:
             timeout=300,
         )
 
-    def start_api(self, command: list[str] = API_COMMAND) -> str:
+    def start_api(self, command: list[str] = API_COMMAND, port: int | None = None) -> str:
         """Return the base URL of a new API process, once it answers."""
-        port = find_free_port()
+        port = port or find_free_port()
         process = self.start_process(*command, "--bind", f"127.0.0.1:{port}")
         wait_until(lambda: is_port_open(port) or process.poll() is not None)
         url = f"http://127.0.0.1:{port}"

@@ -80,8 +80,10 @@ def list_hotspots_along_path(
 @cache
 def select_entered_ids() -> Select[UUID]:
     """Execute it with a path's parameters, and with one list for each name in CIRCLE_TYPES."""
-    arrays = (bindparam(name, type_=ARRAY(type_)) for name, type_ in CIRCLE_TYPES.items())
-    circles = func.unnest(*arrays).table_valued(*CIRCLE_TYPES).render_derived()
+    rows = func.unnest(
+        *(bindparam(name, type_=ARRAY(type_)) for name, type_ in CIRCLE_TYPES.items())
+    )
+    circles = rows.table_valued(*CIRCLE_TYPES).render_derived()
     center = func.geography(func.ST_Point(circles.c.lng, circles.c.lat))
     # The whole path, which PostGIS indexes once for all the circles.
     path = select(func.geography(PATH_GEOMETRY)).scalar_subquery()

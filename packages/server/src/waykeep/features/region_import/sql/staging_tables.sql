@@ -23,6 +23,3 @@ CREATE TEMPORARY TABLE staged_places (
 ) ON COMMIT DROP;
 
 CREATE TEMPORARY TABLE staged_coastlines (geometry geometry) ON COMMIT DROP;
-
--- Compiling the import's statements takes longer than running them.
-SET LOCAL jit = off;
