@@ -59,6 +59,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: 2 },
+  stepper: { columnGap: 2 },
   value: { minWidth: 32 },
 });

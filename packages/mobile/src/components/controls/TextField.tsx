@@ -13,6 +13,7 @@ import { fonts } from '../../theme/typography';
 import { InlineError } from '../feedback/InlineError';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 
@@ -47,6 +48,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  const hasSpaceForIcon = !useIsLargeText() || isLabelHidden;
   const idleBorderColor = isFocused ? palette.accent : palette.fill;
   const borderColor = errorMessage ? palette.warning : idleBorderColor;
 
@@ -60,7 +62,7 @@ export function TextField({
       <View
         style={[styles.box, { backgroundColor: palette.fill, borderColor }]}
       >
-        {icon && (
+        {icon && hasSpaceForIcon && (
           <Icon icon={icon} color="textSecondary" maxFontSizeMultiplier={1.4} />
         )}
         <Input

@@ -8,6 +8,7 @@ import type { OpenDialog } from '../../stores/feedback';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Column';
+import { Divider } from '../layout/Divider';
 import { useBackButton } from '../layout/useBackButton';
 import { AppText } from '../text/AppText';
 import { DialogOptionList } from './DialogOptionList';
@@ -75,6 +76,7 @@ export function DialogCard({
             <DialogOptionList options={options} onSelect={onClose} />
           )}
         </ScrollView>
+        {layout === 'list' && <Divider />}
         <Column gap="s" style={styles.buttons}>
           {layout === 'buttons' &&
             options.map(({ label, value, variant = 'neutral' }) => (

@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
 import { radii, spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
-import { useScrollDivider } from '../layout/useScrollDivider';
+import { Divider } from '../layout/Divider';
+import { useIsScrolled } from '../layout/useIsScrolled';
 import { QueryContent } from './QueryContent';
 import { SkeletonRows } from './SkeletonRows';
 import { useRefreshControl } from './useRefreshControl';
@@ -31,7 +32,7 @@ export function PagedList<Item extends { id: string }>({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
-  const dividerProps = useScrollDivider();
+  const { isScrolled, scrollProps } = useIsScrolled();
   const items = query.data?.items ?? [];
 
   function getItemStyle(index: number) {
@@ -63,31 +64,37 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlatList
-      {...dividerProps}
-      tabIndex={0}
-      data={items}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <View style={getItemStyle(index)}>{renderItem(item)}</View>
-      )}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonRows layout={layout} />}>
-          {() => emptyState}
-        </QueryContent>
-      }
-      ListFooterComponent={renderFooter()}
-      onEndReached={handleEndReached}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: spacing.l + insets.bottom },
-      ]}
-    />
+    <>
+      <Divider isVisible={isScrolled} />
+      <FlatList
+        {...scrollProps}
+        tabIndex={0}
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => (
+          <View style={getItemStyle(index)}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <QueryContent
+            query={query}
+            skeleton={<SkeletonRows layout={layout} />}
+          >
+            {() => emptyState}
+          </QueryContent>
+        }
+        ListFooterComponent={renderFooter()}
+        onEndReached={handleEndReached}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.l + insets.bottom },
+        ]}
+      />
+    </>
   );
 }
 

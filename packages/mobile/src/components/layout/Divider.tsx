@@ -1,11 +1,12 @@
-// The line between two rows.
+// The line between two rows or areas. An invisible one keeps its space.
 
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 
-export function Divider() {
+export function Divider({ isVisible = true }: { isVisible?: boolean }) {
   const palette = usePalette();
-  return <View style={[styles.line, { backgroundColor: palette.border }]} />;
+  const backgroundColor = isVisible ? palette.border : palette.transparent;
+  return <View style={[styles.line, { backgroundColor }]} />;
 }
 
 const styles = StyleSheet.create({ line: { height: 1 } });

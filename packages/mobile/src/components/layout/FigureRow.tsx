@@ -7,15 +7,18 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { Row } from './Row';
-import { useIsNarrowPhone } from './useIsNarrowPhone';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface FigureRowProps {
   figures: { value: string; label: string; icon?: LucideIcon }[];
 }
 
+// At a larger scale, three figures do not fit on one line.
+const MAX_FONT_SCALE = 1.3;
+
 export function FigureRow({ figures }: FigureRowProps) {
   const palette = usePalette();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.row}>
       {figures.map(({ value, label, icon }, index) => (
@@ -28,12 +31,27 @@ export function FigureRow({ figures }: FigureRowProps) {
             { borderColor: palette.border },
           ]}
         >
-          <AppText variant={isNarrow ? 'row' : 'title'} isTabular>
+          <AppText
+            variant={isCompact ? 'row' : 'title'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isTabular
+          >
             {value}
           </AppText>
           <Row gap="xs">
-            {icon && <Icon icon={icon} size={13} color="textSecondary" />}
-            <AppText variant="detail" color="textSecondary">
+            {icon && (
+              <Icon
+                icon={icon}
+                size={13}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                color="textSecondary"
+              />
+            )}
+            <AppText
+              variant="detail"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color="textSecondary"
+            >
               {label}
             </AppText>
           </Row>

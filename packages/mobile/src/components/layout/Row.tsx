@@ -23,7 +23,12 @@ export function Row({
       {...viewProps}
       style={[
         styles.row,
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        {
+          columnGap: spacing[gap],
+          rowGap: spacing[gap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         wraps && styles.wrapping,
         style,
       ]}

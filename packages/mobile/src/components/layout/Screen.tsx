@@ -6,8 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { useRefreshControl } from '../feedback/useRefreshControl';
+import { Divider } from './Divider';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
-import { useScrollDivider } from './useScrollDivider';
+import { useIsScrolled } from './useIsScrolled';
 
 interface ScreenProps extends ScreenFrameProps {
   /** Reveals content that is appended while it is set. */
@@ -23,7 +24,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const dividerProps = useScrollDivider();
+  const { isScrolled, scrollProps } = useIsScrolled();
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const paddingBottom = spacing.l + (frameProps.footer ? 0 : insets.bottom);
@@ -35,8 +36,9 @@ export function Screen({
 
   return (
     <ScreenFrame {...frameProps}>
+      <Divider isVisible={isScrolled} />
       <ScrollView
-        {...dividerProps}
+        {...scrollProps}
         ref={scrollRef}
         tabIndex={0}
         onLayout={handleSizeChange}

@@ -14,6 +14,11 @@ interface RatingLineProps {
   details: string[];
 }
 
+/** No line starts with the separator, or ends with the number of a count. */
+function formatDetail(detail: string): string {
+  return `\u00A0· ${detail.replace(/^(\d+) /, '$1\u00A0')}`;
+}
+
 export function RatingLine({ average, details }: RatingLineProps) {
   const isLargeText = useIsLargeText();
   const isRated = average !== null;
@@ -31,7 +36,7 @@ export function RatingLine({ average, details }: RatingLineProps) {
         <AppText variant="detail" weight="semiBold">
           {isRated ? formatRating(average) : 'New'}
         </AppText>
-        {details.map(detail => ` · ${detail}`).join('')}
+        {details.map(formatDetail).join('')}
       </AppText>
     </Row>
   );

@@ -16,8 +16,7 @@ import { Touchable } from '../controls/Touchable';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
-import { useIsLargeText } from '../layout/useIsLargeText';
-import { useIsNarrowPhone } from '../layout/useIsNarrowPhone';
+import { useIsCompactLayout } from '../layout/useIsCompactLayout';
 import { AppText } from '../text/AppText';
 import { Badge } from '../text/Badge';
 import { RatingLine } from './RatingLine';
@@ -36,15 +35,14 @@ function AvailabilityBadge({ tour }: { tour: Tour }) {
 
 export function TourCard({ tour }: { tour: Tour }) {
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowPhone();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const { id: tourId, operator } = tour;
   return (
     <Touchable onPress={() => navigation.navigate('TourDetail', { tourId })}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isCompact && styles.compactCard]}>
         <TourCoverImage
           cover={tour.cover}
-          thumbnailSize={isNarrow || isLargeText ? 64 : 88}
+          thumbnailSize={isCompact ? 64 : 88}
         />
         <Column isFlexible gap="xs">
           <AppText variant="row">{tour.title}</AppText>
@@ -66,5 +64,6 @@ export function TourCard({ tour }: { tour: Tour }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.m },
+  compactCard: { alignItems: 'flex-start' },
   priceRow: { marginTop: spacing.xs, rowGap: spacing.xs },
 });

@@ -9,6 +9,7 @@ interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
+  strokeWidth?: number;
   isFilled?: boolean;
   /** Limits growth with the text size setting; 1 for an icon in a fixed frame. */
   maxFontSizeMultiplier?: number;
@@ -18,6 +19,7 @@ export function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
+  strokeWidth = 2,
   isFilled,
   maxFontSizeMultiplier = 1.6,
 }: IconProps) {
@@ -28,6 +30,7 @@ export function Icon({
     <View aria-hidden>
       <Glyph
         size={size * scale}
+        strokeWidth={strokeWidth}
         color={palette[color]}
         fill={isFilled ? palette[color] : 'none'}
       />

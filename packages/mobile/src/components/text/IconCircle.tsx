@@ -23,13 +23,16 @@ export function IconCircle({
   const palette = usePalette();
   const { foreground, background } = toneColors[tone];
   const backgroundColor = palette[isSolid ? foreground : background];
+  // A small icon's strokes scale down with it, to a hairline.
+  const isSmall = size < 32;
   return (
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >
       <Icon
         icon={icon}
-        size={size / 2}
+        size={size * (isSmall ? 0.6 : 0.5)}
+        strokeWidth={isSmall ? 3 : 2}
         maxFontSizeMultiplier={1}
         color={isSolid ? 'onAccent' : foreground}
       />
