@@ -11,6 +11,8 @@ const sharedColors = {
   avatarViolet: '#6747C7',
   avatarTeal: '#0B7480',
   avatarSlate: '#505D75',
+  sceneRoad: '#505D75',
+  sceneTyre: '#111114',
   transparent: 'transparent',
 };
 
@@ -37,6 +39,8 @@ export const lightPalette = {
   rating: '#C77700',
   floatingSurface: '#FFFFFF',
   scrim: '#00000073',
+  sceneGrass: '#A8D8B0',
+  sceneSun: '#FFD66B',
 };
 
 export type Palette = typeof lightPalette;
@@ -65,6 +69,8 @@ export const darkPalette: Palette = {
   rating: '#FFB840',
   floatingSurface: '#2C2C2E',
   scrim: '#000000A6',
+  sceneGrass: '#24493A',
+  sceneSun: '#E8ECF5',
 };
 
 export const palettes: Record<ColorScheme, Palette> = {

@@ -11,14 +11,16 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { Notice } from '../../components/feedback/Notice';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { AppText } from '../../components/text/AppText';
-import { IconCircle } from '../../components/text/IconCircle';
 import type { QuizQuestion } from '../../services/api/quiz';
 import { AnswerOption, type OptionState } from './AnswerOption';
+import { RoadScene } from './RoadScene';
 
 interface QuestionViewProps {
   question: QuizQuestion;
+  /** From 0 at the round's first question to 1 at its last. */
+  progress: number;
   /** The option whose answer is on its way to the server. */
   pendingIndex: number | null;
   onAnswer: (selectedIndex: number) => void;
@@ -38,10 +40,12 @@ const TOPICS: Record<
 
 export function QuestionView({
   question,
+  progress,
   pendingIndex,
   onAnswer,
 }: QuestionViewProps) {
   const { answer, options } = question;
+  const isCompact = useIsCompactLayout();
   const topic = TOPICS[question.topic];
   const verdict = answer?.isCorrect ? 'Correct.' : 'Not quite.';
   useAnnouncement(answer ? `${verdict} ${answer.explanation}` : undefined);
@@ -57,15 +61,15 @@ export function QuestionView({
 
   return (
     <Column gap="l">
-      <Row gap="m">
-        <IconCircle icon={topic.icon} size={36} />
+      {!isCompact && <RoadScene signIcon={topic.icon} progress={progress} />}
+      <Column gap="xs">
         <AppText variant="label" color="textSecondary">
           {topic.label}
         </AppText>
-      </Row>
-      <AppText role="heading" variant="title">
-        {question.text}
-      </AppText>
+        <AppText role="heading" variant="title">
+          {question.text}
+        </AppText>
+      </Column>
       <Column gap="s">
         {options.map((text, index) => (
           <AnswerOption
@@ -81,7 +85,7 @@ export function QuestionView({
         <Notice
           icon={Lightbulb}
           tone="accent"
-          title={answer.tip}
+          title={`${verdict} ${answer.tip}`}
           message={answer.explanation}
         />
       )}

@@ -5,6 +5,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -31,12 +32,14 @@ export function QuizRoundScreen({
 
   const header = (
     <>
-      <IconButton
-        icon={X}
-        label="Close quiz"
-        size={32}
-        onPress={navigation.goBack}
-      />
+      <View style={styles.closeButton}>
+        <IconButton
+          icon={X}
+          label="Close quiz"
+          size={32}
+          onPress={navigation.goBack}
+        />
+      </View>
       <AppText role="heading" variant="row" maxFontSizeMultiplier={1.5}>
         {question
           ? `Question ${questionIndex + 1} of ${questionCount}`
@@ -87,9 +90,15 @@ export function QuizRoundScreen({
       />
       <QuestionView
         question={question}
+        progress={questionIndex / (questionCount - 1)}
         pendingIndex={answerAction.isPending ? answerAction.variables : null}
         onAnswer={answerAction.mutate}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the SOS pill, which centres the heading between them.
+  closeButton: { width: 60, alignItems: 'flex-start' },
+});

@@ -2,10 +2,8 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/feedback/PagedList';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
@@ -15,6 +13,7 @@ import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
 import { formatClockTime, formatCount } from '../../domain/formatting';
 import { QUESTIONS_PER_ROUND, type QuizResult } from '../../services/api/quiz';
+import { QuizIntroduction } from './QuizIntroduction';
 import { ScoreRing } from './ScoreRing';
 import { useQuizResults, useStartRound } from './useQuiz';
 
@@ -90,13 +89,7 @@ export function QuizScreen() {
         query={resultsQuery}
         header={header}
         renderItem={result => <ResultRow {...result} />}
-        emptyState={
-          <EmptyState
-            icon={GraduationCap}
-            title="How well do you know the road?"
-            message="Five quick questions, with an explanation after each. Play while you’re parked; your scores appear here."
-          />
-        }
+        emptyState={<QuizIntroduction />}
       />
     </ScreenFrame>
   );

@@ -40,6 +40,7 @@ test('a wrong answer is marked beside the right one, with the explanation', asyn
 
   expect(screen.getByText('Your answer')).toBeOnTheScreen();
   expect(screen.getByText('Correct answer')).toBeOnTheScreen();
+  expect(screen.getByText('Not quite. A tip')).toBeOnTheScreen();
   expect(screen.getByText('An explanation')).toBeOnTheScreen();
 });
 
