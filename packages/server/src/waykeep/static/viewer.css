@@ -65,7 +65,10 @@
 }
 
 body {
+  display: flex;
+  flex-direction: column;
   max-width: 520px;
+  min-height: 100vh;
   margin: 0 auto;
   padding: 12px 20px 24px;
   background: var(--background);
@@ -74,6 +77,9 @@ body {
     15px/1.4 Inter-Regular,
     sans-serif;
   overflow-wrap: break-word;
+}
+main {
+  flex: 1 0 auto;
 }
 
 h1,
@@ -131,6 +137,9 @@ header .flexible {
   margin: 4px 0 0;
   text-align: center;
 }
+.unbroken {
+  display: inline-block;
+}
 .late,
 .emergency {
   color: var(--danger);
@@ -145,7 +154,7 @@ footer a {
   flex: none;
   width: 1.2em;
   height: 1.2em;
-  vertical-align: -0.22em;
+  vertical-align: middle;
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
@@ -207,22 +216,33 @@ footer a {
   font-size: 36px;
 }
 
+/* Without a box of its own, the buttons can stick anywhere within main. */
+#actions {
+  display: contents;
+}
 .buttons {
+  position: sticky;
+  z-index: 2;
+  bottom: 0;
   display: flex;
   flex-wrap: wrap;
-  margin: 0 -4px;
+  margin: -8px -20px 0;
+  padding: 8px 16px 0;
+  background: var(--background);
 }
 .buttons .button {
-  flex: 1 1 8em;
+  flex: 1 1 auto;
   width: auto;
   margin: 0 4px 8px;
 }
 
 .button {
-  display: block;
+  display: flex;
+  align-items: center;
+  justify-content: center;
   width: 100%;
   min-height: 52px;
-  padding: 15px 8px;
+  padding: 10px 12px;
   border: 0;
   border-radius: 12px;
   background: var(--accent);
@@ -232,7 +252,7 @@ footer a {
   text-align: center;
 }
 .button .icon {
-  margin-right: 4px;
+  margin-right: 8px;
 }
 a:active,
 button:active {
@@ -268,7 +288,7 @@ footer {
   text-align: center;
 }
 footer a {
-  margin: 0 6px;
+  margin: 0 2px;
 }
 
 #map {
@@ -280,6 +300,10 @@ footer a {
   border-bottom: 0;
   border-radius: 16px 16px 0 0;
   background: var(--fill);
+  font-family: inherit;
+  /* The marker has a fixed size. */
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
 }
 #map:not([hidden]) + #location .card {
   border-radius: 0 0 16px 16px;
@@ -296,17 +320,18 @@ footer a {
 }
 
 .marker {
-  color: #0761e0;
+  --marker-color: #0761e0;
+  color: var(--marker-color);
 }
 .marker[data-kind='panic'],
 .marker[data-kind='trip'] {
-  color: #d70015;
+  --marker-color: #d70015;
 }
 .marker b {
   display: block;
   width: 44px;
   height: 44px;
-  margin-bottom: 14px;
+  margin-bottom: 16px;
   border-radius: 50%;
   border: 3px solid #fff;
   background: #505d75;
@@ -314,7 +339,7 @@ footer a {
   font-size: 15px;
   line-height: 38px;
   text-align: center;
-  box-shadow: 0 2px 6px rgba(0, 0, 0, 0.3);
+  box-shadow: 0 0 0 3px var(--marker-color), 0 3px 8px rgba(0, 0, 0, 0.4);
 }
 .marker::after {
   content: '';

@@ -16,5 +16,6 @@
       {% block badge %}{% endblock %}
     </header>
     <main>{% block content %}{% endblock %}</main>
+    {% block footer %}{% endblock %}
   </body>
 </html>

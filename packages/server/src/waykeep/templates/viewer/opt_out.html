@@ -1,5 +1,7 @@
 {% extends "viewer/layout.html" %}
+{% from "viewer/icons.html" import icon %}
 {% block content %}
+<span class="circle outcome neutral">{{ icon("eye-off") }}</span>
 <form method="post">
   {% if is_opted_out %}
   <h1>You won’t get messages from {{ traveller_name }}</h1>
@@ -13,5 +15,8 @@
   <button class="button danger">Stop all messages</button>
   {% endif %}
 </form>
+{% endblock %}
+
+{% block footer %}
 <footer><a href="{{ url_for('.show_watch', token=token) }}">Go back</a></footer>
 {% endblock %}

@@ -32,12 +32,12 @@
     <div class="flexible">
       <b>
         Last seen {{ format_time(point.at) }} ·
-        <span class="{{ 'late' if watch.status == 'stale' }}">{{ format_age(point.at) }}</span>
+        <span class="unbroken {{ 'late' if watch.status == 'stale' }}">{{ format_age(point.at) }}</span>
       </b>
       {% if watch.location_description %}<small>{{ watch.location_description.name }}</small>{% endif %}
       <small>
         {{ "%.5f, %.5f" | format(point.lat, point.lng) }}
-        {%- if point.battery_percent is not none %} · battery {{ point.battery_percent }}%{% endif %}
+        {%- if point.battery_percent is not none %} · <span class="unbroken">battery {{ point.battery_percent }}%</span>{% endif %}
       </small>
     </div>
     <a class="directions" href="{{ directions_url }}" rel="noreferrer"><span class="circle">{{ icon("corner-up-right") }}</span>Directions</a>
@@ -78,14 +78,16 @@
     <button class="button soft">{{ icon("hand") }} I’m on it</button>
     {% endif %}
   </form>
-  {% if is_alert %}<small class="centered">“I’m on it” tells {{ first_name }} and their other contacts.</small>{% endif %}
+  {% if is_alert and not watch.acknowledged_at %}<small class="centered">“I’m on it” tells {{ first_name }} and their other contacts.</small>{% endif %}
   {% endif %}
 
   {% if is_alert and watch.end_reason != "safe" and emergency_number %}
   <p class="centered">No answer and worried? <a class="emergency" href="tel:{{ emergency_number }}">Call {{ emergency_number }}</a></p>
   {% endif %}
 </div>
+{% endblock %}
 
+{% block footer %}
 <footer>
   <a id="refresh" href="{{ refresh_url }}">Refresh</a>
   <a href="{{ url_for('.show_opt_out', token=token) }}">{{ "Resume" if watch.is_opted_out else "Stop" }} messages from {{ first_name }}</a>
