@@ -8,7 +8,6 @@ import { ObservableValue } from './ObservableValue';
 
 export class FakeCarDisplay implements CarDisplay {
   readonly state = new ObservableValue<CarDisplayState | null>(null);
-  readonly isConnected = new ObservableValue(false);
   readonly actions = new Emitter<CarAction>();
 
   showState(state: CarDisplayState): void {

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../../src/domain/geometry';
 import type { LocationFix } from '../../src/domain/locationFix';
 import type {
   Accelerometer,
@@ -7,7 +8,6 @@ import type {
   LocationProvider,
 } from '../../src/services/device/sensors';
 import { Emitter, type Unsubscribe } from '../../src/services/emitter';
-import type { Coordinates } from '../../src/domain/geometry';
 
 export class FakeLocationProvider implements LocationProvider {
   private readonly fixes = new Emitter<LocationFix>();
@@ -60,7 +60,7 @@ export class FakeAccelerometer implements Accelerometer {
   }
 
   /** Emits vertical accelerations as consecutive samples that end about now. */
-  emitVerticalSamples(valuesG: number[]): void {
+  private emitVerticalSamples(valuesG: number[]): void {
     const startMs = Date.now() - valuesG.length * SAMPLE_INTERVAL_MS;
     this.lastTimestampMs = Math.max(this.lastTimestampMs, startMs);
     for (const zG of valuesG) {

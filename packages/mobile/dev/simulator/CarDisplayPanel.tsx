@@ -8,6 +8,7 @@ import type {
   GuidingCarState,
 } from '../../src/services/device/carDisplay';
 import type { FakeCarDisplay } from '../fakes/FakeCarDisplay';
+import { ObservableValue } from '../fakes/ObservableValue';
 import './carDisplay.css';
 import type { Simulator } from './createSimulator';
 import { ToggleControl } from './ToggleControl';
@@ -15,17 +16,20 @@ import { useObservable } from './useObservable';
 
 const UNIT_LABELS = { meters: 'm', kilometers: 'km', feet: 'ft', miles: 'mi' };
 
+// The app sends its state whether or not a car is connected.
+const connectionFlag = new ObservableValue(false);
+
 function formatCarDistance({ value, unit }: CarDistance): string {
   return `${value} ${UNIT_LABELS[unit]}`;
 }
 
 export function CarDisplayPanel({ simulator }: { simulator: Simulator }) {
   const { carDisplay } = simulator.device;
-  const isConnected = useObservable(carDisplay.isConnected);
+  const isConnected = useObservable(connectionFlag);
   return (
     <section>
       <h2>Car display</h2>
-      <ToggleControl label="Car connected" flag={carDisplay.isConnected} />
+      <ToggleControl label="Car connected" flag={connectionFlag} />
       {isConnected && <CarScreen carDisplay={carDisplay} />}
     </section>
   );

@@ -1,4 +1,4 @@
-// Moves the simulated phone along real roads, and shakes it.
+// Moves the simulated phone along real roads, and emits jolts.
 
 import { useState } from 'react';
 import { useStore } from 'zustand';

@@ -9,6 +9,7 @@ import {
 } from '../../src/domain/geometry';
 import { ObservableValue } from '../fakes/ObservableValue';
 import type { FakeLocationProvider } from '../fakes/sensors';
+import { PLACE_D_ARMES } from './presetJourneys';
 
 interface Journey {
   path: Position[];
@@ -19,15 +20,13 @@ interface Journey {
 }
 
 const POSITION_STORAGE_KEY = 'simulatorPosition';
-/** Place d’Armes, Monaco. */
-const DEFAULT_POSITION = { lat: 43.73245, lng: 7.41962 };
 
 export class MovementSimulator {
   readonly isMoving = new ObservableValue(false);
   readonly hasSignal = new ObservableValue(true);
   position: Coordinates =
     JSON.parse(sessionStorage.getItem(POSITION_STORAGE_KEY) ?? 'null') ??
-    DEFAULT_POSITION;
+    PLACE_D_ARMES;
   private journey: Journey | null = null;
 
   constructor(private readonly locationProvider: FakeLocationProvider) {
@@ -60,14 +59,14 @@ export class MovementSimulator {
   }
 
   private emitNextFix(): void {
-    const motion = this.journey && this.advance(this.journey);
+    const motion = this.journey && this.advanceJourney(this.journey);
     sessionStorage.setItem(POSITION_STORAGE_KEY, JSON.stringify(this.position));
     if (this.hasSignal.get())
       this.locationProvider.emitFix({ ...this.position, ...motion });
     setTimeout(() => this.emitNextFix(), 1000 / (this.journey?.timeScale ?? 1));
   }
 
-  private advance(journey: Journey) {
+  private advanceJourney(journey: Journey) {
     const { path, speedKmh, travelledMeters } = journey;
     const ruler = createRuler(path[0][1]);
     const speedMetersPerSecond = speedKmh / 3.6;

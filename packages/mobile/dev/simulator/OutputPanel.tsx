@@ -1,4 +1,4 @@
-// What the phone said, showed and opened.
+// The fake phone's speech, vibrations, opened URLs and notifications.
 
 import type { NotificationActionId } from '../../src/services/device/output';
 import type { OutputLog } from '../fakes/output';

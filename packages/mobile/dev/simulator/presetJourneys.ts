@@ -10,7 +10,7 @@ export interface PresetJourney {
   destination: Coordinates;
 }
 
-const PLACE_D_ARMES = { lat: 43.73245, lng: 7.41962 };
+export const PLACE_D_ARMES = { lat: 43.73245, lng: 7.41962 };
 const LARVOTTO = { lat: 43.7459, lng: 7.4337 };
 
 export const PRESET_JOURNEYS: PresetJourney[] = [

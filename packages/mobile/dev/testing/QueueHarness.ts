@@ -1,4 +1,4 @@
-// An OfflineQueue on fake storage, with a server whose answers a test sets.
+// An OfflineQueue on fake storage, with a server whose responses a test sets.
 
 import { createHttpClient } from '../../src/services/api/httpClient';
 import { OfflineQueue } from '../../src/services/offline/OfflineQueue';
@@ -13,7 +13,7 @@ import { FakeKeyValueStorage } from '../fakes/storage';
 import { FakeConnectivity } from '../fakes/system';
 
 /** `lostResponse` applies the write, and then the request times out. */
-export type ServerAnswer = 'accept' | 'timeout' | 'lostResponse' | number;
+export type RequestOutcome = 'accept' | 'timeout' | 'lostResponse' | number;
 
 export function buildWrite(lane: Lane, name: string = lane): WriteRequest {
   return { lane, method: 'POST', url: `/${name}`, body: {}, description: name };
@@ -28,21 +28,22 @@ export class QueueHarness {
   /** The signed-in account. Its id is also its token. */
   userId: string | undefined = 'alice';
   latencyMs = 0;
-  getAnswer: (name: string) => ServerAnswer = () => 'accept';
+  getOutcome: (name: string) => RequestOutcome = () => 'accept';
   queue!: OfflineQueue;
 
   constructor() {
     this.server.addRoute('POST', '/*segments', async ({ url, token }) => {
       const name = url.slice(1);
-      const answer = this.getAnswer(name);
-      if (answer === 'accept' || answer === 'lostResponse') {
+      const outcome = this.getOutcome(name);
+      if (outcome === 'accept' || outcome === 'lostResponse') {
         this.appliedWrites.push({ name, token });
       }
       if (this.latencyMs > 0) {
         await new Promise(resolve => setTimeout(resolve, this.latencyMs));
       }
-      if (typeof answer === 'number') throw new FakeHttpError(answer, 'error');
-      return answer === 'accept' ? { name } : new Promise(() => {});
+      if (typeof outcome === 'number')
+        throw new FakeHttpError(outcome, 'error');
+      return outcome === 'accept' ? { name } : new Promise(() => {});
     });
   }
 

@@ -7,6 +7,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 import { App } from '../../App';
 import { launchServices, type LaunchOptions } from './launchServices';
 
@@ -19,14 +20,20 @@ export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
+export async function pressControl(
+  role: Role,
+  name: string | RegExp
+): Promise<void> {
+  await user.press(await screen.findByRole(role, { name }));
   await advanceTime();
 }
 
-export async function openTab(name: string): Promise<void> {
-  await user.press(await screen.findByRole('tab', { name }));
-  await advanceTime();
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl('tab', name);
 }
 
 export async function fillField(

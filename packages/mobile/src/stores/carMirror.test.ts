@@ -55,11 +55,10 @@ test('the car shows each maneuver of a drive, and then the arrival', async () =>
   ]);
 });
 
-test('a car that connects in the middle of a trip has the current state', async () => {
+test('the car has the current state in the middle of a trip', async () => {
   const { device, car } = await startNavigation();
-  await driveThrough(device, [ROUTE_START, at(0, 300)]);
 
-  car.isConnected.set(true);
+  await driveThrough(device, [ROUTE_START, at(0, 300)]);
 
   expect(car.state.get()).toMatchObject({
     status: 'guiding',

@@ -6,7 +6,7 @@ import {
   ROUTE_END,
 } from '../../dev/fakes/server/placeRoutes';
 import { buildTripPlan } from '../../dev/fakes/server/tripRoutes';
-import { driveNorth, stopAt } from '../../dev/testing/driveNorth';
+import { driveNorth, stopAt } from '../../dev/testing/driving';
 import {
   launchServices,
   restartDevice,

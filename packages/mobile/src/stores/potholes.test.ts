@@ -1,6 +1,6 @@
 import { FakeHttpError } from '../../dev/fakes/server/FakeRouter';
 import { buildRoute, ROUTE_END } from '../../dev/fakes/server/placeRoutes';
-import { driveNorth, hitPothole, stopAt } from '../../dev/testing/driveNorth';
+import { driveNorth, hitPothole, stopAt } from '../../dev/testing/driving';
 import {
   launchServices,
   restartDevice,

@@ -1,4 +1,4 @@
-// Answers axios requests from handlers, as JSON, without a network.
+// Responds to axios requests with handlers, as JSON, without a network.
 
 import {
   AxiosError,
@@ -8,10 +8,10 @@ import {
 import { match } from 'path-to-regexp';
 import type { Page } from '../../../src/services/api/types';
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export interface FakeRequest<Body = unknown> {
-  method: Method;
+interface FakeRequest<Body = unknown> {
+  method: HttpMethod;
   url: string;
   pathParams: Record<string, string>;
   query: Record<string, string | undefined>;
@@ -19,7 +19,7 @@ export interface FakeRequest<Body = unknown> {
   token: string | undefined;
 }
 
-/** Thrown by a handler to answer with an error. */
+/** Thrown by a handler to respond with an error. */
 export class FakeHttpError extends Error {
   constructor(
     readonly status: number,
@@ -30,8 +30,8 @@ export class FakeHttpError extends Error {
   }
 }
 
-interface Route {
-  method: Method;
+interface HttpRoute {
+  method: HttpMethod;
   matchPath: ReturnType<typeof match<Record<string, string>>>;
   handleRequest: (request: FakeRequest) => unknown;
 }
@@ -42,40 +42,54 @@ export function toPage<Item>(items: Item[]): Page<Item> {
 
 export function getRecord<Item extends { id: string }>(
   records: Item[],
-  id: string
+  id: string,
+  errorCode = 'not_found'
 ): Item {
   const record = records.find(candidate => candidate.id === id);
-  if (!record) throw new FakeHttpError(404, 'not_found');
+  if (!record) throw new FakeHttpError(404, errorCode);
   return record;
+}
+
+/** Adds `record`, or replaces the one with its id. */
+export function upsertRecord<Item extends { id: string }>(
+  records: Item[],
+  record: Item
+): void {
+  const index = records.findIndex(({ id }) => id === record.id);
+  records[index < 0 ? records.length : index] = record;
 }
 
 export class FakeRouter {
   readonly requests: FakeRequest[] = [];
   /** The clock of the Date header minus the phone's. */
   clockOffsetMs = 0;
-  private readonly routes: Route[] = [];
+  private readonly routes: HttpRoute[] = [];
 
   /** `path` is like `/contacts/:id`. A later route overrides an earlier one. */
   addRoute<Body = unknown, Response = unknown>(
-    method: Method,
+    method: HttpMethod,
     path: string,
     handleRequest: (request: FakeRequest<Body>) => Response | Promise<Response>
   ): void {
     this.routes.unshift({
       method,
       matchPath: match(path),
-      handleRequest: handleRequest as Route['handleRequest'],
+      handleRequest: handleRequest as HttpRoute['handleRequest'],
     });
   }
 
   /** Makes a route fail until the returned function is called. */
-  failRoute(method: Method, path: string, error: FakeHttpError): () => void {
+  failRoute(
+    method: HttpMethod,
+    path: string,
+    error: FakeHttpError
+  ): () => void {
     this.addRoute(method, path, () => Promise.reject(error));
     const [route] = this.routes;
     return () => this.routes.splice(this.routes.indexOf(route), 1);
   }
 
-  getRequests(method: Method, path: string): FakeRequest[] {
+  getRequests(method: HttpMethod, path: string): FakeRequest[] {
     return this.requests.filter(
       request => request.method === method && match(path)(request.url)
     );
@@ -85,7 +99,7 @@ export class FakeRouter {
     const response = { status: 200, statusText: '', headers: {}, config };
     try {
       const data = await Promise.race([
-        this.dispatch(config),
+        this.dispatchRequest(config),
         rejectOnTimeout(config),
       ]);
       const date = new Date(Date.now() + this.clockOffsetMs).toUTCString();
@@ -102,8 +116,10 @@ export class FakeRouter {
     }
   };
 
-  private async dispatch(config: InternalAxiosRequestConfig): Promise<unknown> {
-    const method = config.method?.toUpperCase() as Method;
+  private async dispatchRequest(
+    config: InternalAxiosRequestConfig
+  ): Promise<unknown> {
+    const method = config.method?.toUpperCase() as HttpMethod;
     const [url, search] = (config.url ?? '').split('?');
     for (const route of this.routes) {
       const pathMatch = route.method === method && route.matchPath(url);

@@ -5,7 +5,7 @@ import type {
   Hotspot,
 } from '../../../src/services/api/hazards';
 import type { Schemas } from '../../../src/services/api/types';
-import { FakeHttpError, toPage, type FakeRouter } from './FakeRouter';
+import { getRecord, toPage, type FakeRouter } from './FakeRouter';
 import { getOffsetPoint } from './placeRoutes';
 
 /** 250 m along the route of `buildRoute`. */
@@ -64,9 +64,7 @@ export function addHazardRoutes(router: FakeRouter) {
   };
 
   function getHazard(hazardId: string): HazardDetail {
-    const hazard = records.hazards.find(({ id }) => id === hazardId);
-    if (!hazard) throw new FakeHttpError(404, 'hazard_not_found');
-    return hazard;
+    return getRecord(records.hazards, hazardId, 'hazard_not_found');
   }
 
   router.addRoute('GET', '/hazards', () => ({

@@ -88,7 +88,7 @@ export function buildRoute(overrides: Partial<Route> = {}): Route {
   };
 }
 
-export function buildPlace(overrides: Partial<Place> = {}): Place {
+function buildPlace(overrides: Partial<Place> = {}): Place {
   return {
     id: 1,
     name: 'Larvotto Beach',

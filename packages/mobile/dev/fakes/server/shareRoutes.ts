@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Activity } from '../../../src/services/api/activity';
 import type { Share, ShareRequest } from '../../../src/services/api/shares';
-import { getRecord, toPage, type FakeRouter } from './FakeRouter';
+import { getRecord, toPage, upsertRecord, type FakeRouter } from './FakeRouter';
 
 /** An active share without an end time. */
 export function buildShare(overrides: Partial<Share> = {}): Share {
@@ -31,10 +31,8 @@ export function buildShare(overrides: Partial<Share> = {}): Share {
 export function addShareRoutes(router: FakeRouter, activity: Activity) {
   const records: Share[] = [];
 
-  /** Adds `share`, or replaces the record with its id. */
   function saveShare(share: Share): Share {
-    const index = records.findIndex(({ id }) => id === share.id);
-    records[index < 0 ? records.length : index] = share;
+    upsertRecord(records, share);
     activity.shareSession = records.find(record => record.isOpen) ?? null;
     return share;
   }

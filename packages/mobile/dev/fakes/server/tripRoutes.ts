@@ -3,7 +3,7 @@ import { buildTripRecord, type TripPlan } from '../../../src/domain/trip';
 import type { Activity } from '../../../src/services/api/activity';
 import type { Trip } from '../../../src/services/api/trips';
 import type { Schemas } from '../../../src/services/api/types';
-import { getRecord, toPage, type FakeRouter } from './FakeRouter';
+import { getRecord, toPage, upsertRecord, type FakeRouter } from './FakeRouter';
 
 /** Leaves now and arrives in 10 minutes. */
 export function buildTripPlan(overrides: Partial<TripPlan> = {}): TripPlan {
@@ -49,10 +49,8 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
 export function addTripRoutes(router: FakeRouter, activity: Activity) {
   const records: Trip[] = [];
 
-  /** Adds `trip`, or replaces the record with its id. */
   function saveTrip(trip: Trip): Trip {
-    const index = records.findIndex(({ id }) => id === trip.id);
-    records[index < 0 ? records.length : index] = trip;
+    upsertRecord(records, trip);
     activity.trip = records.find(record => record.isOpen) ?? null;
     return trip;
   }
@@ -67,7 +65,7 @@ export function addTripRoutes(router: FakeRouter, activity: Activity) {
     });
   }
 
-  const buildEnd = (status: Trip['status']) => ({
+  const buildEndFields = (status: Trip['status']) => ({
     status,
     isOpen: false,
     endedAt: new Date().toISOString(),
@@ -98,8 +96,8 @@ export function addTripRoutes(router: FakeRouter, activity: Activity) {
       };
     }
   );
-  addTransitionRoute('check-in', () => buildEnd('checkedIn'));
-  addTransitionRoute('cancel', () => buildEnd('cancelled'));
+  addTransitionRoute('check-in', () => buildEndFields('checkedIn'));
+  addTransitionRoute('cancel', () => buildEndFields('cancelled'));
 
   return { records, saveTrip };
 }

@@ -9,8 +9,8 @@ import {
   advanceTime,
   fillField,
   pressButton,
+  pressControl,
   renderApp,
-  user,
 } from '../../../dev/testing/renderApp';
 
 const PHOTO_PATH = '/me/driver-profile/photo';
@@ -37,11 +37,6 @@ async function openOwnProfile(overrides?) {
   };
   await pressButton('My profile');
   return launch;
-}
-
-async function pressControl(role, name) {
-  await user.press(await screen.findByRole(role, { name }));
-  await advanceTime();
 }
 
 describe('the list', () => {

@@ -3,11 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { FakeServer } from '../../../dev/fakes/server/FakeServer';
 import { buildHazard } from '../../../dev/fakes/server/hazardRoutes';
-import {
-  driveNorth,
-  hitPothole,
-  stopAt,
-} from '../../../dev/testing/driveNorth';
+import { driveNorth, hitPothole, stopAt } from '../../../dev/testing/driving';
 import {
   advanceTime,
   openTab,

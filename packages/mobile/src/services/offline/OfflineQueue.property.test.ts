@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   buildWrite,
   QueueHarness,
-  type ServerAnswer,
+  type RequestOutcome,
 } from '../../../dev/testing/QueueHarness';
 import { LANES, type Lane } from './queuedWrite';
 
@@ -17,7 +17,7 @@ const stepsArbitrary = fc.array(
     fc.record({ isOnline: fc.boolean() }),
     fc.record({ latencyMs: fc.nat(3000) }),
     fc.record({
-      answer: fc.constantFrom<ServerAnswer>(
+      answer: fc.constantFrom<RequestOutcome>(
         ...(['accept', 'timeout', 'lostResponse', 401, 408, 429, 503] as const)
       ),
     }),
@@ -52,11 +52,11 @@ async function runSteps(steps: Step[]) {
     if ('userId' in step) harness.switchAccount(step.userId);
     if ('isOnline' in step) harness.connectivity.isOnline.set(step.isOnline);
     if ('latencyMs' in step) harness.latencyMs = step.latencyMs;
-    if ('answer' in step) harness.getAnswer = () => step.answer;
+    if ('answer' in step) harness.getOutcome = () => step.answer;
     if ('shouldRestart' in step) await harness.launchQueue();
   }
 
-  harness.getAnswer = () => 'accept';
+  harness.getOutcome = () => 'accept';
   harness.connectivity.isOnline.set(true);
   await jest.advanceTimersByTimeAsync(10_000);
   for (const userId of USER_IDS) {

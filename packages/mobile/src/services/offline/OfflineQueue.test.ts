@@ -28,7 +28,7 @@ test('an offline write resolves as queued', async () => {
 
 test('an immediate refusal rejects', async () => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = () => 422;
+  harness.getOutcome = () => 422;
 
   await expect(queue.submitWrite(buildWrite('community'))).rejects.toThrow(
     'status=422'
@@ -39,7 +39,7 @@ test('a panic goes before an invalid note and points, and the note is dropped', 
   const { harness, queue } = await setUp({ isOnline: false });
   const handleDrop = jest.fn();
   queue.droppedWrites.subscribe(({ write }) => handleDrop(write.description));
-  harness.getAnswer = name => (name === 'note' ? 422 : 'accept');
+  harness.getOutcome = name => (name === 'note' ? 422 : 'accept');
   await queue.submitWrite(buildWrite('community', 'note'));
   await queue.submitWrite(buildWrite('location', 'points'));
   await queue.submitWrite(buildWrite('panic'));
@@ -52,7 +52,7 @@ test('a panic goes before an invalid note and points, and the note is dropped', 
 
 test('a panic does not wait for an upload that hangs', async () => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = name => (name === 'location' ? 'timeout' : 'accept');
+  harness.getOutcome = name => (name === 'location' ? 'timeout' : 'accept');
   queue.enqueueWrite(buildWrite('location'));
 
   await queue.submitWrite(buildWrite('panic'));
@@ -64,7 +64,7 @@ test.each([401, 408, 429, 500, 503])(
   'a safety write is kept on status %d',
   async status => {
     const { harness, queue } = await setUp();
-    harness.getAnswer = () => status;
+    harness.getOutcome = () => status;
 
     await queue.submitWrite(buildWrite('safety'));
 
@@ -76,7 +76,7 @@ test.each([401, 404, 429])(
   'a community write is dropped on status %d',
   async status => {
     const { harness, queue } = await setUp();
-    harness.getAnswer = () => status;
+    harness.getOutcome = () => status;
 
     queue.enqueueWrite(buildWrite('community'));
     await advanceTime(0);
@@ -89,7 +89,7 @@ test('retries wait 1, 2, 4, 8 and then 15 seconds', async () => {
   const { harness, queue } = await setUp();
   const startTimeMs = Date.now();
   const attemptSeconds: number[] = [];
-  harness.getAnswer = () => {
+  harness.getOutcome = () => {
     attemptSeconds.push((Date.now() - startTimeMs) / 1000);
     return 503;
   };
@@ -102,11 +102,11 @@ test('retries wait 1, 2, 4, 8 and then 15 seconds', async () => {
 
 test('a write leaves within 30 s of a reconnection that is not reported', async () => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = () => 'timeout';
+  harness.getOutcome = () => 'timeout';
   queue.enqueueWrite(buildWrite('panic'));
   await advanceTime(600_000);
 
-  harness.getAnswer = () => 'accept';
+  harness.getOutcome = () => 'accept';
   await advanceTime(30_000);
 
   expect(harness.appliedNames).toEqual(['panic']);
@@ -114,7 +114,7 @@ test('a write leaves within 30 s of a reconnection that is not reported', async 
 
 test('each attempt carries its own sentAt', async () => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = () => 503;
+  harness.getOutcome = () => 503;
 
   queue.enqueueWrite({ ...buildWrite('panic'), hasSentAt: true });
   await advanceTime(1000);
@@ -130,7 +130,7 @@ test.each([
   ['safety', 'trips/1/start?startedAt=2027-03-15'],
 ] as const)('points wait for a failing %s write to /%s', async (lane, name) => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = other => (other === 'location' ? 'accept' : 503);
+  harness.getOutcome = other => (other === 'location' ? 'accept' : 503);
 
   queue.enqueueWrite(buildWrite(lane, name));
   queue.enqueueWrite(buildWrite('location'));
@@ -141,7 +141,7 @@ test.each([
 
 test('points do not wait for a failing extension', async () => {
   const { harness, queue } = await setUp();
-  harness.getAnswer = name => (name === 'location' ? 'accept' : 503);
+  harness.getOutcome = name => (name === 'location' ? 'accept' : 503);
 
   queue.enqueueWrite(buildWrite('safety', 'trips/1/extend'));
   await queue.submitWrite(buildWrite('location'));

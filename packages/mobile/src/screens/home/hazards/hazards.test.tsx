@@ -11,7 +11,7 @@ import {
   getOffsetPoint,
   ROUTE_START,
 } from '../../../../dev/fakes/server/placeRoutes';
-import { driveNorth, stopAt } from '../../../../dev/testing/driveNorth';
+import { driveNorth, stopAt } from '../../../../dev/testing/driving';
 import {
   advanceTime,
   fillField,
