@@ -89,7 +89,7 @@ test('a new driver with long texts', async ({ openPhone }) => {
   });
   const page = await openPhone(await createAccount());
   await openDriver(page, displayName);
-  await expect(page.getByText('No comments yet.')).toBeVisible();
+  await expect(page.getByText('No comments yet')).toBeVisible();
   await captureScreen(page, 'driver-long-text');
 
   await page.getByRole('radio', { name: '5 stars' }).click();
@@ -125,6 +125,7 @@ test('my driver profile', async ({ openPhone }) => {
   );
   await pressButton(page, 'Create profile');
   await expect(page.getByText('Enter where you drive.')).toBeVisible();
+  await expect(page.getByLabel('Area', { exact: true })).toBeFocused();
   await captureScreen(page, 'driver-profile-errors');
 
   await page.getByLabel('Area', { exact: true }).fill('La Rousse');

@@ -39,6 +39,12 @@ test('the queue and the record of decisions', async ({ openPhone }) => {
   ).toBeVisible();
   await captureScreen(page, 'moderation-queue');
 
+  await page
+    .getByText('Hazard note')
+    .first()
+    .evaluate(heading => heading.scrollIntoView());
+  await captureScreen(page, 'moderation-note');
+
   await page.getByRole('button', { name: 'Remove' }).first().click();
   await captureScreen(page, 'moderation-remove');
 

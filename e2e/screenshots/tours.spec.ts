@@ -143,9 +143,11 @@ test('a tour with long texts, until it is withdrawn', async ({ openPhone }) => {
     partySize: 5,
     pickup: 'The side entrance of the Hôtel Hermitage, Square Beaumarchais',
   };
-  const { data: firstBooking } = await (
-    await createAccount()
-  ).api.post('/bookings', booking);
+  const otherTraveller = await createAccount();
+  const { data: firstBooking } = await otherTraveller.api.post(
+    '/bookings',
+    booking
+  );
   await traveller.api.post('/bookings', booking);
   await operator.api.post(`/bookings/${firstBooking.id}/accept`);
 
@@ -154,7 +156,9 @@ test('a tour with long texts, until it is withdrawn', async ({ openPhone }) => {
   await pressButton(operatorPage, /^Booking requests/);
   await expect(operatorPage.getByText(/^Not enough seats/)).toBeVisible();
   await captureScreen(operatorPage, 'operator-inbox-no-seats');
-  await operatorPage.close();
+
+  await pressButton(operatorPage, 'Back');
+  await pressButton(operatorPage, /^Roquebrune/);
 
   const page = await openPhone(traveller);
   await pressButton(page, 'Tours');
@@ -166,9 +170,11 @@ test('a tour with long texts, until it is withdrawn', async ({ openPhone }) => {
   await expect(page.getByText(booking.pickup)).toBeVisible();
   await captureScreen(page, 'bookings-long-text');
 
-  await pressButton(page, /^Roquebrune/);
-  await expect(page.getByText('This tour was withdrawn')).toBeVisible();
-  await captureScreen(page, 'tour-withdrawn');
+  await operatorPage.evaluate(() =>
+    window.simulator.services.queryClient.invalidateQueries()
+  );
+  await expect(operatorPage.getByText('This tour was withdrawn')).toBeVisible();
+  await captureScreen(operatorPage, 'tour-withdrawn');
 });
 
 test('no bookings and no tours', async ({ openPhone }) => {

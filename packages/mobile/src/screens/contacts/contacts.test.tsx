@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { buildContact } from '../../../dev/fakes/server/contactRoutes';
 import { FakeHttpError } from '../../../dev/fakes/server/FakeRouter';
 import { FakeServer } from '../../../dev/fakes/server/FakeServer';
@@ -40,6 +40,17 @@ async function startNewContact() {
   await fillField('Name', 'Daniel Okafor');
   return launch;
 }
+
+test('a refused form focuses its first invalid field', async () => {
+  await startNewContact();
+  const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  await pressButton('Save');
+
+  expect(focusInput.mock.contexts[0]).toMatchObject({
+    props: { 'aria-label': 'Phone' },
+  });
+});
 
 test('a saved contact appears in the list', async () => {
   await startNewContact();

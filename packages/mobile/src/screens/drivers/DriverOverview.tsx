@@ -3,19 +3,17 @@
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Van from 'lucide-react-native/icons/van';
-import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
-import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { RowGroup } from '../../components/layout/RowGroup';
+import { NumberPlate } from '../../components/safety/NumberPlate';
 import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
 import { IconCircle } from '../../components/text/IconCircle';
 import { formatVehicleName, formatVehicleSize } from '../../domain/driver';
 import { useDriverPhotoUrl } from '../../hooks/useDriver';
 import type { Driver } from '../../services/api/drivers';
-import { radii, spacing } from '../../theme/metrics';
 import { UpvoteButton } from './UpvoteButton';
 
 const VEHICLE_ICONS = { car: CarFront, van: Van, bus: BusFront };
@@ -29,7 +27,7 @@ export function DriverOverview({ driver }: { driver: Driver }) {
           <Avatar name={driver.displayName} photoUrl={photoUrl} size={88} />
           <UpvoteButton driver={driver} />
         </Row>
-        <Column>
+        <Column gap="xs">
           <AppText role="heading" variant="headline">
             {driver.displayName}
           </AppText>
@@ -45,28 +43,10 @@ export function DriverOverview({ driver }: { driver: Driver }) {
             <AppText variant="detail" color="textSecondary">
               {formatVehicleSize(driver)}
             </AppText>
-            {driver.plate ? (
-              <Card isPadded={false} style={styles.plate}>
-                <AppText
-                  aria-label={`Plate ${driver.plate}`}
-                  variant="label"
-                  isTabular
-                >
-                  {driver.plate}
-                </AppText>
-              </Card>
-            ) : null}
+            {driver.plate ? <NumberPlate plate={driver.plate} /> : null}
           </Row>
         </ListRow>
       </RowGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  plate: {
-    paddingHorizontal: spacing.s,
-    paddingVertical: 2,
-    borderRadius: radii.s,
-  },
-});

@@ -43,7 +43,7 @@ export function LatestComments({ driver }: { driver: Driver }) {
           ) : (
             <Card>
               <AppText color="textSecondary" align="center">
-                No comments yet.
+                No comments yet
               </AppText>
             </Card>
           )

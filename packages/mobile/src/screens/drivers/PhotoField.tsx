@@ -40,7 +40,7 @@ export function PhotoField({ control, savedPhotoUrl }: PhotoFieldProps) {
       <Row gap="l">
         <Avatar name={displayName} photoUrl={photoUrl} size={80} />
         <Column isFlexible>
-          <Row wraps>
+          <Row gap="xs" wraps>
             <Button
               label={photoUrl ? 'Change photo' : 'Add a photo'}
               icon={Camera}

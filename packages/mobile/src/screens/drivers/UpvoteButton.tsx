@@ -9,7 +9,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { formatCount } from '../../domain/formatting';
 import { useUser } from '../../hooks/useSession';
 import type { Driver } from '../../services/api/drivers';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
 import { toneColors } from '../../theme/palette';
 import { useUpvote } from './useUpvote';
 

@@ -12,7 +12,7 @@ export function ControlRow({
 }: PropsWithChildren<{ title: string }>) {
   return (
     <Row justify="space-between" wraps style={styles.row}>
-      <AppText variant="row" weight="medium">
+      <AppText variant="row" weight="medium" style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -21,6 +21,7 @@ export function ControlRow({
 }
 
 const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.xs },
   row: {
     paddingLeft: spacing.l,
     paddingRight: spacing.m,

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
 import { Icon } from '../../components/text/Icon';
 import { useUser } from '../../hooks/useSession';
@@ -49,10 +50,18 @@ export function UserSettingsScreen() {
       <RowGroup>
         <ListRow
           title={user.displayName}
-          subtitle={user.email}
           leading={<Avatar name={user.displayName} size={48} />}
           onPress={() => navigation.navigate('ProfileEditor')}
-        />
+        >
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {user.email}
+          </AppText>
+        </ListRow>
         <LinkRow icon={Ticket} title="My bookings" screen="MyBookings" />
         <LinkRow
           icon={CarFront}

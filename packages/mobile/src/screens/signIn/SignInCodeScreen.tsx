@@ -52,7 +52,7 @@ export function SignInCodeScreen({
     >
       <AppText color="textSecondary">
         We sent a {CODE_LENGTH}-digit code to{' '}
-        <AppText weight="semiBold">{email}</AppText>. It works for 10 minutes.
+        <AppText weight="semiBold">{email}</AppText>
       </AppText>
       <Controller
         control={form.control}
@@ -64,9 +64,10 @@ export function SignInCodeScreen({
         render={({ field, fieldState }) => (
           <TextField
             label="Code"
+            hint="It works for 10 minutes."
             value={field.value}
             errorMessage={fieldState.error?.message}
-            placeholder={'•'.repeat(CODE_LENGTH)}
+            placeholder={'–'.repeat(CODE_LENGTH)}
             autoFocus
             inputMode="numeric"
             autoComplete="one-time-code"

@@ -1,7 +1,7 @@
 // Bookings below chips that filter them. Goes in a ScreenFrame.
 
 import { useState, type ReactElement } from 'react';
-import { ChipGroup } from '../../components/controls/ChipGroup';
+import { ScrollingChipGroup } from '../../components/controls/ScrollingChipGroup';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { NoticeProps } from '../../components/feedback/Notice';
 import { PagedList } from '../../components/feedback/PagedList';
@@ -36,7 +36,7 @@ export function BookingList({
       query={useBookings(bookingRole, filter)}
       layout="cards"
       header={
-        <ChipGroup
+        <ScrollingChipGroup
           label="Bookings to show"
           options={views.map(({ label }, index) => ({ label, value: index }))}
           value={viewIndex}

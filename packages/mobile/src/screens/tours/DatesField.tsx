@@ -32,7 +32,7 @@ export function DatesField({ control }: { control: Control<TourValues> }) {
   const lastDate = dates.at(-1);
   const isFull = dates.length >= MAX_DATE_COUNT;
 
-  function handleOpenPicker() {
+  function handleAddDate() {
     Keyboard.dismiss();
     setIsPicking(true);
   }
@@ -72,7 +72,7 @@ export function DatesField({ control }: { control: Control<TourValues> }) {
         variant="secondary"
         size="small"
         isDisabled={isFull}
-        onPress={handleOpenPicker}
+        onPress={handleAddDate}
       />
       <InlineError message={fieldState.error?.message} />
       {isPicking && (

@@ -22,9 +22,14 @@ function TravellerBookingCard({ booking }: { booking: Booking }) {
       booking={booking}
       heading={{
         title: tour.title,
-        subtitle: `${tour.priceText} · ${tour.operator.displayName}`,
+        subtitle: tour.withdrawn
+          ? `Withdrawn by ${tour.operator.displayName}`
+          : `${tour.priceText} · ${tour.operator.displayName}`,
         leading: <TourCoverImage cover={tour.cover} thumbnailSize={52} />,
-        onPress: () => navigation.navigate('TourDetail', { tourId }),
+        // Only its operator can open a withdrawn tour.
+        onPress: tour.withdrawn
+          ? undefined
+          : () => navigation.navigate('TourDetail', { tourId }),
       }}
       phoneNumber={booking.operatorPhone}
     >

@@ -35,6 +35,17 @@ async function selectDate(name) {
 }
 
 describe('a traveller', () => {
+  test('a booking says that its tour was withdrawn', async () => {
+    const tour = buildTour({ withdrawn: true });
+    await openTours({
+      bookings: [buildBooking({ tour, status: 'cancelled' })],
+    });
+
+    await pressButton('My bookings');
+
+    expect(screen.getByText('Withdrawn by Marco Bellini')).toBeOnTheScreen();
+  });
+
   test('the date chosen in the list is the one booked', async () => {
     const { server } = await openTours();
     await selectDate('Sun 21 Mar');
