@@ -19,6 +19,8 @@ export const FIRST_LABEL_LAYER_ID = 'water-label';
 
 const EXTRUSION_MIN_ZOOM = 15.5;
 const DEFAULT_BUILDING_HEIGHT_METERS = 9;
+// A tower at its real height would hide the streets ahead.
+const MAX_BUILDING_HEIGHT_METERS = 15;
 
 const MINOR_ROAD_CLASSES = [
   'street',
@@ -217,7 +219,11 @@ function buildExtrusionLayer(colors: MapPalette): LayerSpecification {
         EXTRUSION_MIN_ZOOM,
         0,
         EXTRUSION_MIN_ZOOM + 0.5,
-        ['coalesce', ['get', 'height'], DEFAULT_BUILDING_HEIGHT_METERS],
+        [
+          'min',
+          ['coalesce', ['get', 'height'], DEFAULT_BUILDING_HEIGHT_METERS],
+          MAX_BUILDING_HEIGHT_METERS,
+        ],
       ],
       // Streets stay visible behind a tall building.
       'fill-extrusion-opacity': 0.6,

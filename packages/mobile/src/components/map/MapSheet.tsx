@@ -35,7 +35,8 @@ export function MapSheet({ sheetTop, children }: MapSheetProps) {
 
   function handleChange(index: number) {
     indexRef.current = index;
-    const sheetHeight = detents.heights[index];
+    // The library may call the handler of an earlier render, with earlier detents.
+    const sheetHeight = store.getState().sheetDetents.heights[index];
     if (sheetHeight) store.setState({ sheetHeight });
   }
 

@@ -13,7 +13,7 @@ import type { DriveWarning } from '../../stores/hazardAlerts';
 import { DriveCard } from './DriveCard';
 
 // Larger text would cover the road ahead.
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 export function WarningCard({ warning }: { warning: DriveWarning }) {
   const { type, title, distanceMeters } = warning;

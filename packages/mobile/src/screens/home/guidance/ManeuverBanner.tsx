@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { useIsNarrowPhone } from '../../../components/layout/useIsNarrowPhone';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
@@ -65,6 +66,7 @@ function NextManeuver({ session }: { session: GuidanceSession }) {
   const [units] = useSetting('units');
   const drivingSide = getDrivingSide(useRegion());
   const isNarrow = useIsNarrowPhone();
+  const isLargeText = useIsLargeText();
   const progress = useGuidance(state => state.progress);
   const step = progress && session.route.steps.at(progress.nextStepIndex);
   if (!step) return null;
@@ -106,8 +108,8 @@ function NextManeuver({ session }: { session: GuidanceSession }) {
           </AppText>
         </Column>
       </Row>
-      {/* A small phone needs this height for the road ahead. */}
-      {followingStep && !isNarrow && (
+      {/* A small phone or large text needs this height for the road ahead. */}
+      {followingStep && !isNarrow && !isLargeText && (
         <Row
           accessible
           role="group"

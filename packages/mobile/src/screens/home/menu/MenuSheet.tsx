@@ -27,8 +27,8 @@ import { ContactsReadyChip } from './ContactsReadyChip';
 import { FeatureCard } from './FeatureCard';
 import { FeatureShortcut } from './FeatureShortcut';
 import { LocationPermissionNotice } from './LocationPermissionNotice';
+import { LongPressMenu } from './LongPressMenu';
 import { PlaceSearchButton } from './PlaceSearchButton';
-import { useLongPressMenu } from './useLongPressMenu';
 
 export function MenuSheet() {
   const navigation = useNavigation();
@@ -38,7 +38,6 @@ export function MenuSheet() {
   const [isTrafficOn] = useSetting('isTrafficOn');
   const isNarrow = useIsNarrowPhone();
   const isMapShort = useIsLargeText() || isNarrow;
-  useLongPressMenu();
 
   async function handleLocate() {
     if (await ensurePermission()) resumeFollowing();
@@ -79,6 +78,7 @@ export function MenuSheet() {
           onPress={() => openSheet({ kind: 'reportHazard' })}
         />
       </MapSlot>
+      <LongPressMenu />
       {isFollowing && <UserCamera />}
       <SheetPanel
         size="collapsible"

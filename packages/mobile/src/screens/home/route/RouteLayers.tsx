@@ -69,7 +69,7 @@ function ActiveRouteLayers({ preview, destination }: RouteLayersProps) {
   const { routes, selectedRoute, selectRoute } = preview;
   const { outline, position } = useMapPalette();
   const otherRoute = routes.find(route => route !== selectedRoute);
-  const hazards = useRouteHazards(routes);
+  const hazards = useRouteHazards(routes, preview.mode);
   const fitsDurationPins = useStore(
     useMapScene().store,
     state => getFreeHeight(state) >= MIN_HEIGHT_FOR_DURATION_PINS

@@ -147,3 +147,18 @@ test('all hazards return to the map when the preview closes', async () => {
 
   expect(app.device.map.getOverlayFeatures('hazards')).toHaveLength(1);
 });
+
+test('a walking route shows no potholes', async () => {
+  const app = await renderAtStart();
+  app.server.hazards.hazards.push(
+    buildHazard({ id: 'pothole', type: 'pothole' }),
+    buildHazard({ id: 'crash', type: 'crash' })
+  );
+  await openPreview(app);
+
+  await chooseOption('tab', /Walk/);
+
+  expect(app.device.map.getOverlayFeatures('route-hazards')).toMatchObject([
+    { properties: { id: 'crash' } },
+  ]);
+});

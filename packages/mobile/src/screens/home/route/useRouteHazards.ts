@@ -4,13 +4,19 @@ import {
   createWarningIndex,
   type WarningTarget,
 } from '../../../domain/hazardWarningsIndex';
-import type { Route } from '../../../services/api/routes';
+import type { Route, TripMode } from '../../../services/api/routes';
 import { useHazardCache } from '../hazards/useHazardCache';
 
-/** The cached hazards that lie on any of `routes`, each once. */
-export function useRouteHazards(routes: Route[]): WarningTarget[] {
-  const { hazards } = useHazardCache();
+/** The cached hazards that lie on any of `routes`, each once. Walking ignores potholes. */
+export function useRouteHazards(
+  routes: Route[],
+  mode: TripMode
+): WarningTarget[] {
+  const { hazards: cachedHazards } = useHazardCache();
   return useMemo(() => {
+    const hazards = cachedHazards.filter(
+      ({ type }) => mode !== 'walk' || type !== 'pothole'
+    );
     const targets = routes.flatMap(
       ({ geometry }) =>
         createWarningIndex(
@@ -19,5 +25,5 @@ export function useRouteHazards(routes: Route[]): WarningTarget[] {
         ).targets
     );
     return [...new Map(targets.map(target => [target.key, target])).values()];
-  }, [hazards, routes]);
+  }, [cachedHazards, routes, mode]);
 }
