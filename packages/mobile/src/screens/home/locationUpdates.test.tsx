@@ -9,6 +9,7 @@ import {
   startNavigation,
 } from '../../../dev/testing/directions';
 import { driveThrough } from '../../../dev/testing/driving';
+import { setFontScale } from '../../../dev/testing/fontScale';
 import * as sosButton from '../../components/controls/SosButton';
 import * as sheetPanel from '../../components/map/SheetPanel';
 import * as appText from '../../components/text/AppText';
@@ -40,6 +41,8 @@ const ONLY_MAP = {
   sheetRenderCount: 0,
   sosRenderCount: 0,
 };
+
+beforeEach(() => setFontScale(1));
 
 test('under the menu, a fix re-renders only the map', async () => {
   const app = await renderAtStart();

@@ -6,7 +6,10 @@ import {
 } from '../../../../dev/fakes/server/placeRoutes';
 import { startNavigation } from '../../../../dev/testing/directions';
 import { driveThrough } from '../../../../dev/testing/driving';
+import { setFontScale } from '../../../../dev/testing/fontScale';
 import { advanceTime, pressButton } from '../../../../dev/testing/renderApp';
+
+beforeEach(() => setFontScale(1));
 
 test('the banner counts down to the turn and shows the following step', async () => {
   const { device } = await startNavigation();
@@ -19,6 +22,15 @@ test('the banner counts down to the turn and shows the following step', async ()
   expect(
     screen.getByLabelText('Then: You will arrive at your destination')
   ).toBeOnTheScreen();
+});
+
+test('with large text, the banner omits the following step', async () => {
+  setFontScale(2);
+
+  await startNavigation();
+
+  expect(screen.getByLabelText(/^In 600 m/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Then:/)).toBeNull();
 });
 
 test('distances follow the imperial setting', async () => {
