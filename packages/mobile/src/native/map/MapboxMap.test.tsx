@@ -9,6 +9,7 @@ import {
 } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import type { MapOverlay, MapViewProps } from '../../services/device/map';
 import { FIRST_LABEL_LAYER_ID } from '../../theme/mapStyle';
 import { createMapView } from './createMapView';
@@ -71,11 +72,16 @@ async function renderMap(
   };
   jest.mocked(setAccessToken).mockResolvedValue(accessToken);
   const NativeMapView = createMapView(accessToken);
-  render(<NativeMapView {...props} />);
+  const frame = { x: 0, y: 0, width: 390, height: 844 };
+  render(
+    <SafeAreaFrameContext value={frame}>
+      <NativeMapView {...props} />
+    </SafeAreaFrameContext>
+  );
   await act(async () => undefined);
   // Mapbox mounts its children after the first layout.
   fireEvent(screen.root, 'layout', {
-    nativeEvent: { layout: { width: 390, height: 844 } },
+    nativeEvent: { layout: frame },
   });
   return props;
 }
