@@ -24,6 +24,8 @@ import { AmenityPins } from './AmenityPins';
 import { TripModeSwitch } from './TripModeSwitch';
 import { useAmenities } from './useAmenities';
 
+const NO_AMENITIES: Amenity[] = [];
+
 export function AmenitiesSheet({ onClose }: SheetProps<'amenities'>) {
   const { guidance, homeSheet } = useServices();
   const isActive = use(SheetActiveContext);
@@ -99,11 +101,11 @@ export function AmenitiesSheet({ onClose }: SheetProps<'amenities'>) {
 
   return (
     <>
-      {isActive && origin && amenities && (
+      {isActive && origin && (
         <AmenityPins
           key={category}
           origin={origin}
-          amenities={amenities}
+          amenities={amenities ?? NO_AMENITIES}
           onSelect={handleSelect}
         />
       )}
