@@ -1,8 +1,8 @@
 // Steps that the tests of search, routes, amenities and navigation share.
 
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { ROUTE_END, ROUTE_START } from '../fakes/server/placeRoutes';
-import { advanceTime, pressButton, renderApp, user } from './renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from './renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -31,10 +31,11 @@ export async function startNavigation(): Promise<RenderedApp> {
   return app;
 }
 
+/** Also waits for the request that the choice starts. */
 export async function chooseOption(
   role: 'radio' | 'tab',
   name: string | RegExp
 ): Promise<void> {
-  await user.press(await screen.findByRole(role, { name }));
+  await pressControl(role, name);
   await advanceTime(100);
 }
