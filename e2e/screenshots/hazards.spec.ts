@@ -21,35 +21,40 @@ async function holdAtSpeed(page: Page, pathIndex: number): Promise<void> {
   );
 }
 
+async function setAlertState(page: Page, state: object): Promise<void> {
+  await page.evaluate(
+    value => window.simulator.services.drive.store.setState(value),
+    state
+  );
+}
+
 test('a drive', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());
   await page.waitForFunction(
     () => window.simulator.services.drive.hazardCache.getCache().hazards.length
   );
   await holdAtSpeed(page, 0);
-  await expect(page.getByText('Pothole ahead', { exact: true })).toBeVisible();
+  const title = page.getByText('Pothole ahead', { exact: true });
+  await expect(title).toBeVisible();
+  const warning = await page.evaluate(
+    () => window.simulator.services.drive.store.getState().warning!
+  );
+
+  // These cards close on a timer, which would end before their capture.
+  await expect(title).toBeHidden();
+  await setAlertState(page, { warning });
   await captureScreen(page, 'hazard-warning');
 
-  await page.evaluate(() => {
-    const { store } = window.simulator.services.drive;
-    const warning = store.getState().warning!;
-    store.setState({
-      warning: { ...warning, type: 'hotspot', title: 'Crash hotspot ahead' },
-    });
+  await setAlertState(page, {
+    warning: { ...warning, type: 'hotspot', title: 'Crash hotspot ahead' },
   });
   await captureScreen(page, 'hazard-warning-hotspot');
 
-  // Both of the following close on a timer, which would end before the capture.
-  await page.evaluate(() => {
-    const { store } = window.simulator.services.drive;
-    store.setState(({ warning }) => ({
-      warning: null,
-      passedHazard: { ...warning!, type: 'pothole' },
-    }));
-  });
+  await setAlertState(page, { warning: null, passedHazard: warning });
   await captureScreen(page, 'hazard-passed');
 
   await pressButton(page, 'Dismiss');
+  await holdAtSpeed(page, 0);
   await page.evaluate(() => window.simulator.movement.hasSignal.set(true));
   await pressButton(page, 'Report hazard');
   await captureScreen(page, 'report-hazard-driving');

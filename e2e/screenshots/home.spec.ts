@@ -21,6 +21,10 @@ test('home', async ({ openPhone }) => {
   await expect(page.getByText('Traffic unavailable')).toBeVisible();
   await captureScreen(page, 'home-traffic-unavailable');
 
+  await page.evaluate(() => window.simulator.hasTrafficData.set(true));
+  await expect(page.getByText('Moderate')).toBeVisible();
+  await captureScreen(page, 'home-traffic-legend');
+
   await setOnline(page, false);
   await captureScreen(page, 'home-offline');
 });

@@ -18,6 +18,7 @@ import type {
 import { MAP_IMAGE_SCALE, mapImages } from '../../src/theme/mapImages';
 import { MapLibreMarker } from './MapLibreMarker';
 import { buildStyleWithOverlays, handleOverlayClick } from './mapLibreOverlays';
+import { hasTrafficData } from './trafficData';
 
 const MAX_FIT_ZOOM = 17;
 
@@ -123,8 +124,8 @@ export function MapLibreView(props: MapViewProps) {
   }, [map, colorScheme, overlays]);
 
   useEffect(() => {
-    // Traffic comes from Mapbox, which only the phone draws.
-    if (showsTraffic) getProps().onTrafficAvailabilityChange(false);
+    if (showsTraffic)
+      return hasTrafficData.watch(getProps().onTrafficAvailabilityChange);
   }, [showsTraffic]);
 
   return (

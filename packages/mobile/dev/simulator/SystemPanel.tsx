@@ -15,7 +15,7 @@ const PERMISSION_LABELS: [PermissionName, string][] = [
 ];
 
 export function SystemPanel({
-  simulator: { device, movement },
+  simulator: { device, movement, hasTrafficData },
 }: {
   simulator: Simulator;
 }) {
@@ -25,6 +25,7 @@ export function SystemPanel({
       <h2>Phone</h2>
       <ToggleControl label="Online" flag={device.connectivity.isOnline} />
       <ToggleControl label="GPS signal" flag={movement.hasSignal} />
+      <ToggleControl label="Traffic legend" flag={hasTrafficData} />
       <ToggleControl
         label="In the foreground"
         flag={device.appLifecycle.isForeground}

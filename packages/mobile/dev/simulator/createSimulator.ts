@@ -8,6 +8,7 @@ import {
 import type { AppServices } from '../../src/stores/createAppServices';
 import type { FakeDevice } from '../fakes/createFakeDevice';
 import { INBOX_URL } from '../preview/addresses';
+import { hasTrafficData } from '../preview/trafficData';
 import { MovementSimulator } from './MovementSimulator';
 
 export type Simulator = ReturnType<typeof createSimulator>;
@@ -43,6 +44,7 @@ export function createSimulator(device: FakeDevice, services: AppServices) {
     device,
     services,
     signIn,
+    hasTrafficData,
     movement: new MovementSimulator(device.locationProvider),
   };
 }

@@ -14,7 +14,7 @@ import {
 import { buildHazardReportWrite } from '../services/api/hazards';
 import type { AppServices } from './createAppServices';
 import { DRIVE_TIMEOUT_MS } from './driveStatus';
-import { PASSED_HAZARD_DURATION_MS } from './hazardAlerts';
+import { PASSED_HAZARD_DURATION_MS, WARNING_TIMEOUT_MS } from './hazardAlerts';
 
 /** The phone is at rest at the route's start, by default 250 m from a pothole. */
 async function launchNearHazards(
@@ -49,6 +49,26 @@ describe('a warning', () => {
 
     expect(getVibrations()).toEqual(['warning']);
     expect(getSpokenTexts()).toEqual(['Pothole ahead, 250 metres.']);
+  });
+
+  test('is hidden once the fixes stop', async () => {
+    const { device, services } = await launchNearHazards();
+    await driveNorth(device, 0);
+
+    await jest.advanceTimersByTimeAsync(WARNING_TIMEOUT_MS);
+
+    expect(services.drive.store.getState().warning).toBeNull();
+  });
+
+  test('returns without a second vibration when the fixes resume', async () => {
+    const { device, services, getVibrations } = await launchNearHazards();
+    await driveNorth(device, 0);
+    await jest.advanceTimersByTimeAsync(WARNING_TIMEOUT_MS);
+
+    await driveNorth(device, 100);
+
+    expect(services.drive.store.getState().warning).not.toBeNull();
+    expect(getVibrations()).toEqual(['warning']);
   });
 
   test('waits for the alert distance of the settings', async () => {

@@ -36,6 +36,8 @@ interface HazardAlertState {
 
 const NOTIFICATION_ID = 'hazard-warning';
 export const PASSED_HAZARD_DURATION_MS = 15_000;
+/** Without a fix for this long, a warning's distance is out of date. */
+export const WARNING_TIMEOUT_MS = 10_000;
 
 function toDriveWarning(warning: HazardWarning): DriveWarning {
   const { target, distanceMeters } = warning;
@@ -57,6 +59,7 @@ export function startHazardAlerts(
   let indexed:
     | { cache: HazardCache; geometry?: number[][]; index: WarningIndex }
     | undefined;
+  let warningTimer: ReturnType<typeof setTimeout> | undefined;
   let passedHazardTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getIndex(): WarningIndex {
@@ -87,6 +90,13 @@ export function startHazardAlerts(
       .catch(console.error);
   }
 
+  function showWarning(warning: DriveWarning | null): void {
+    clearTimeout(warningTimer);
+    if (warning)
+      warningTimer = setTimeout(() => showWarning(null), WARNING_TIMEOUT_MS);
+    store.setState({ warning });
+  }
+
   function dismissPassedHazard(): void {
     clearTimeout(passedHazardTimer);
     store.setState({ passedHazard: null });
@@ -112,9 +122,7 @@ export function startHazardAlerts(
         isWalking: journeyMode === 'walk',
       });
     warningState = state;
-    store.setState({
-      warning: upcomingWarning && toDriveWarning(upcomingWarning),
-    });
+    showWarning(upcomingWarning && toDriveWarning(upcomingWarning));
     if (newWarnings.length > 0) deliverWarnings(newWarnings);
     if (
       passedHazards.length > 0 &&
@@ -127,7 +135,7 @@ export function startHazardAlerts(
   location.fixes.subscribe(handleFix);
   statusStore.subscribe(({ isActive, isSuspended }) => {
     if (!isActive) warningState = INITIAL_WARNING_STATE;
-    if (!isActive || isSuspended) store.setState({ warning: null });
+    if (!isActive || isSuspended) showWarning(null);
   });
   store.subscribe(({ warning }, previous) => {
     if (warning || !previous.warning) return;
