@@ -22,7 +22,8 @@ function getSummary({ phase, alert, isDelayed }: PanicStatus): NoticeProps {
       icon: Clock,
       tone: 'neutral',
       title: 'Your SOS ended after 24 hours',
-      message: 'Your contacts weren’t told that you’re safe.',
+      message:
+        'Your contacts weren’t told that you’re safe. Let them know, or send a new SOS.',
     };
   }
   if (phase === 'resolved') {

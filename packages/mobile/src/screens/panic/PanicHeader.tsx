@@ -10,36 +10,15 @@ import { Row } from '../../components/layout/Row';
 import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../context/PaletteContext';
-import { PANIC_UPLOAD_INTERVAL_MS } from '../../domain/trail';
-import { usePermission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/metrics';
 import { ElapsedTime } from './ElapsedTime';
 import { EmergencyCallButton } from './EmergencyCallButton';
+import { PanicSubtitle } from './PanicSubtitle';
 import { getEmergencyTitle, type PanicStatus } from './usePanicStatus';
-
-function getSubtitle(status: PanicStatus, hasLocation: boolean): string {
-  const { phase, alert, isDelayed, isUnsent, isOnline } = status;
-  if (alert && isUnsent) {
-    return 'Your first SOS was sent. The new one hasn’t been.';
-  }
-  if (phase === 'refused') return 'Call for help, or text your contacts.';
-  if (phase === 'raising') {
-    if (!isDelayed) return 'Reaching your contacts.';
-    return isOnline
-      ? 'Can’t reach Waykeep. We keep trying.'
-      : 'You’re offline. It’s sent as soon as you reconnect.';
-  }
-  if (alert?.recipients.length === 0) return 'No contacts were alerted.';
-  if (!isOnline) return 'You’re offline. Location updates are waiting.';
-  return hasLocation
-    ? `Your location updates every ${PANIC_UPLOAD_INTERVAL_MS / 1000} seconds.`
-    : 'Your contacts can’t see where you are now.';
-}
 
 export function PanicHeader({ status }: { status: PanicStatus }) {
   const palette = usePalette();
   const navigation = useNavigation();
-  const hasLocation = usePermission('location').isGranted;
   const isCompact = useIsCompactLayout();
   const { alert, queuedAtMs } = status;
   const startedAtMs = alert ? Date.parse(alert.startedAt) : queuedAtMs;
@@ -69,9 +48,7 @@ export function PanicHeader({ status }: { status: PanicStatus }) {
           </AppText>
           {startedAtMs !== null && <ElapsedTime startedAtMs={startedAtMs} />}
         </Row>
-        <AppText variant="compact" color="onSolid" maxFontSizeMultiplier={1.5}>
-          {getSubtitle(status, hasLocation)}
-        </AppText>
+        <PanicSubtitle status={status} />
       </Column>
       <EmergencyCallButton />
     </Column>

@@ -119,6 +119,18 @@ test('the coordinates can be read out', async () => {
   expect(screen.getByText('43.73742 N, 7.42459 E')).toBeOnTheScreen();
 });
 
+test('without a recent fix, the header promises no location updates', async () => {
+  const { device } = await renderWithContact();
+  await holdSos();
+  act(() => device.locationProvider.emitFix({ lat: 43.73742, lng: 7.42459 }));
+  await advanceTime();
+  expect(screen.getByText(/updates every 15 seconds/)).toBeOnTheScreen();
+
+  await advanceTime(2 * 60_000);
+
+  expect(screen.getByText(/can’t see where you are now/)).toBeOnTheScreen();
+});
+
 test('a new fix re-renders the location and not the contacts', async () => {
   const renderContacts = jest.spyOn(panicContacts, 'PanicContacts');
   const { device } = await renderWithContact();
