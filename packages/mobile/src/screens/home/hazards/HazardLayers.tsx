@@ -11,16 +11,23 @@ import { useTopSheetContent } from '../../../hooks/useTopSheet';
 import { toCoordinates } from '../../../domain/geometry';
 import type { SheetContent } from '../../../stores/homeSheet';
 import {
+  buildClusterLayers,
   buildCollection,
-  buildHazardLayers,
   buildHotspotFeatures,
   buildHotspotLayers,
   HAZARD_CLUSTERING,
+  HAZARD_PIN_LAYER,
 } from './hazardMapLayers';
 import { useHazardCache } from './useHazardCache';
 import { useHazardFeatures } from './useHazardFeatures';
 
 const CLUSTER_ZOOM_STEP = 2;
+// These show a whole journey, whose own pins the clusters would crowd.
+const KINDS_WITHOUT_CLUSTERS: SheetContent['kind'][] = [
+  'routePreview',
+  'planTrip',
+  'activeTrip',
+];
 
 export function HazardLayers() {
   const { drive, feedback, homeSheet } = useServices();
@@ -37,7 +44,14 @@ export function HazardLayers() {
     () => buildCollection(hotspots.flatMap(buildHotspotFeatures)),
     [hotspots]
   );
-  const hazardLayers = useMemo(() => buildHazardLayers(colors), [colors]);
+  const showsClusters = !KINDS_WITHOUT_CLUSTERS.includes(topContent.kind);
+  const hazardLayers = useMemo(
+    () => [
+      ...(showsClusters ? buildClusterLayers(colors) : []),
+      HAZARD_PIN_LAYER,
+    ],
+    [colors, showsClusters]
+  );
   const hotspotLayers = useMemo(
     () => buildHotspotLayers(colors, danger),
     [colors, danger]

@@ -105,7 +105,6 @@ export function buildHotspotLayers(
         'text-size': 12,
         'text-anchor': 'top',
         'text-offset': [0, 0.3],
-        'text-allow-overlap': true,
       },
       paint: {
         'text-color': labelColor,
@@ -116,7 +115,7 @@ export function buildHotspotLayers(
   ];
 }
 
-export function buildHazardLayers(colors: MapPalette): OverlayLayer[] {
+export function buildClusterLayers(colors: MapPalette): OverlayLayer[] {
   return [
     {
       id: 'hazard-cluster',
@@ -149,16 +148,17 @@ export function buildHazardLayers(colors: MapPalette): OverlayLayer[] {
       },
       paint: { 'text-color': colors.outline },
     },
-    {
-      id: 'hazard-pin',
-      type: 'symbol',
-      filter: IS_SINGLE_HAZARD,
-      layout: {
-        'icon-image': ['get', 'type'],
-        'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.65, 16, 0.9],
-        'icon-allow-overlap': true,
-      },
-      paint: { 'icon-opacity': ['case', ['has', 'isQueued'], 0.55, 1] },
-    },
   ];
 }
+
+export const HAZARD_PIN_LAYER: OverlayLayer = {
+  id: 'hazard-pin',
+  type: 'symbol',
+  filter: IS_SINGLE_HAZARD,
+  layout: {
+    'icon-image': ['get', 'type'],
+    'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.65, 16, 0.9],
+    'icon-allow-overlap': true,
+  },
+  paint: { 'icon-opacity': ['case', ['has', 'isQueued'], 0.55, 1] },
+};

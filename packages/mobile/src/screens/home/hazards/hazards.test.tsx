@@ -68,6 +68,18 @@ describe('the map', () => {
     ]);
   });
 
+  test('draws no clusters under Plan trip', async () => {
+    const { device, services } = await renderMap({ hazards: [buildHazard()] });
+
+    act(() => services.homeSheet.openSheet({ kind: 'planTrip' }));
+    await advanceTime();
+
+    const overlay = device.map.props?.overlays.find(
+      ({ id }) => id === 'hazards'
+    );
+    expect(overlay?.layers).toMatchObject([{ id: 'hazard-pin' }]);
+  });
+
   test('opens a hotspot with its crash count', async () => {
     const { device } = await renderMap({ hotspots: [buildHotspot()] });
 
