@@ -51,7 +51,12 @@ export function RecipientRow({
       <Row>
         <Avatar name={recipient.name} size={28} />
         <View style={styles.heading}>
-          <AppText variant="row" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="row"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.75}
+            style={styles.name}
+          >
             {recipient.name}
           </AppText>
           {hasStatus && <RecipientStatus recipient={recipient} />}

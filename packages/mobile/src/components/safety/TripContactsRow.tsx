@@ -8,7 +8,7 @@ import { formatList, getFirstName } from '../../domain/formatting';
 import { radii } from '../../theme/metrics';
 import { ListRow } from '../controls/ListRow';
 import { Row } from '../layout/Row';
-import { useIsLargeText } from '../layout/useIsLargeText';
+import { useIsCompactLayout } from '../layout/useIsCompactLayout';
 import { AppText } from '../text/AppText';
 import { Avatar } from '../text/Avatar';
 import { Icon } from '../text/Icon';
@@ -35,7 +35,7 @@ export function TripContactsRow({
   onPress,
 }: TripContactsRowProps) {
   const palette = usePalette();
-  const avatarCount = useIsLargeText() ? 0 : MAX_AVATAR_COUNT;
+  const avatarCount = useIsCompactLayout() ? 0 : MAX_AVATAR_COUNT;
   const unreachableContacts = contacts.filter(({ isReady }) => !isReady);
   const hasContacts = contacts.length > 0;
   const emptyTitle = onPress ? 'Choose who to alert' : 'Nobody to alert';

@@ -120,7 +120,7 @@ describe('a share', () => {
 
     act(() => device.connectivity.isOnline.set(false));
 
-    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    expect(screen.getByText('Not live')).toBeOnTheScreen();
   });
 
   test('is live again after a new point', async () => {

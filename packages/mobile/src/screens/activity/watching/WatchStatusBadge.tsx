@@ -12,6 +12,7 @@ export function WatchStatusBadge(trackProps: TrackProps) {
   const isOnline = useIsOnline();
   if (!lastPoint) return <Badge label="Waiting" icon={Clock} />;
   if (isStale) return <Badge label="Stale" tone="warning" icon={Clock} />;
-  if (!isOnline) return <Badge label="Paused" tone="warning" icon={WifiOff} />;
+  if (!isOnline)
+    return <Badge label="Not live" tone="warning" icon={WifiOff} />;
   return <Badge label="Live" tone="success" icon={Radio} />;
 }

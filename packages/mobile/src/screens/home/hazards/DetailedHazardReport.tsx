@@ -91,7 +91,7 @@ export function DetailedHazardReport({
             control={form.control}
             name="note"
             label="Note (optional)"
-            placeholder="Which lane? How bad is it?"
+            placeholder="Which lane is it in?"
             maxLength={fieldLimits.HazardReportRequest.note.maxLength}
             hint="Shown without your name."
             hasCounter

@@ -26,8 +26,7 @@ export function PlanTripFooter({
   const hasOtherTrip = useActiveTrip() !== null && !isSubmitting;
   const { leavesNow, arriveAt } = form.schedule;
   const submitProps = {
-    isLoading: isSubmitting,
-    isDisabled: form.preview.isLoading && !arriveAt,
+    isLoading: isSubmitting || (form.preview.isLoading && !arriveAt),
     onPress: submitTrip,
   };
 

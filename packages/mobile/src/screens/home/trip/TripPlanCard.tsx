@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
   times: {
     paddingLeft: spacing.l,
     paddingRight: spacing.m,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
 });
