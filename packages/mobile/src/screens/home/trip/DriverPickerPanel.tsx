@@ -12,8 +12,10 @@ import { SheetPanel } from '../../../components/map/SheetPanel';
 import { AppText } from '../../../components/text/AppText';
 import { Avatar } from '../../../components/text/Avatar';
 import { useServices } from '../../../context/ServicesContext';
-import { MAX_DRIVER_QUERY_LENGTH } from '../../../domain/driver';
-import { formatVehicleName } from '../../../domain/driver';
+import {
+  MAX_DRIVER_QUERY_LENGTH,
+  formatVehicleName,
+} from '../../../domain/driver';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { fetchDrivers } from '../../../services/api/drivers';
 import { SheetQueryContent } from '../SheetQueryContent';
