@@ -228,7 +228,7 @@ footer a {
   flex-wrap: wrap;
   margin: -8px -20px 0;
   padding: 8px 16px 0;
-  background: var(--background);
+  background: linear-gradient(transparent, var(--background) 8px);
 }
 .buttons .button {
   flex: 1 1 auto;
