@@ -1,10 +1,11 @@
 // The score of a finished round, and what each question taught.
 
 import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { ListRow } from '../../components/controls/ListRow';
 import { Column } from '../../components/layout/Column';
 import { RowGroup } from '../../components/layout/RowGroup';
+import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
 import { IconCircle } from '../../components/text/IconCircle';
 import type { QuizRound } from '../../services/api/quiz';
@@ -28,32 +29,37 @@ export function RoundSummary({
   return (
     <>
       <Column gap="m" align="center">
-        <ScoreRing score={score} size={160} />
+        <ScoreRing score={score} size={140} />
         <AppText variant="headline" align="center">
           {HEADLINES_BY_SCORE[score]}
         </AppText>
       </Column>
-      <RowGroup>
-        {questions.map(
-          ({ id, answer }) =>
-            answer && (
-              <ListRow
-                key={id}
-                title={answer.tip}
-                accessible
-                accessibilityLabel={`${answer.isCorrect ? 'Correct' : 'Missed'}: ${answer.tip}`}
-                role="group"
-                leading={
-                  <IconCircle
-                    icon={answer.isCorrect ? Check : X}
-                    tone={answer.isCorrect ? 'success' : 'warning'}
-                    size={28}
-                  />
-                }
-              />
-            )
-        )}
-      </RowGroup>
+      <Section title="What to remember">
+        <RowGroup>
+          {questions.map(
+            ({ id, answer }) =>
+              answer && (
+                <ListRow
+                  key={id}
+                  title={answer.tip}
+                  subtitle={
+                    answer.isCorrect ? undefined : 'You missed this one'
+                  }
+                  accessible
+                  accessibilityLabel={`${answer.isCorrect ? 'Correct' : 'Missed'}: ${answer.tip}`}
+                  role="group"
+                  leading={
+                    <IconCircle
+                      icon={answer.isCorrect ? Check : Lightbulb}
+                      tone={answer.isCorrect ? 'success' : 'warning'}
+                      size={28}
+                    />
+                  }
+                />
+              )
+          )}
+        </RowGroup>
+      </Section>
     </>
   );
 }
