@@ -23,7 +23,7 @@ test('settings', async ({ openPhone }) => {
   await captureScreen(page, 'settings-permission-request');
 
   await pressButton(page, 'Not now');
-  await page.getByText('Delete account').scrollIntoViewIfNeeded();
+  await page.getByText('Delete account').evaluate(row => row.scrollIntoView());
   await captureScreen(page, 'settings-end');
 
   for (const [row, name] of [

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   },
   narrowContainer: { paddingVertical: spacing.xs },
   text: { width: '100%' },
-  shortLines: { maxWidth: 300 },
+  shortLines: { maxWidth: 320 },
   action: { minWidth: 180, maxWidth: '100%' },
 });

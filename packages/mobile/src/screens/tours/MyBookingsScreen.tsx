@@ -22,9 +22,7 @@ function TravellerBookingCard({ booking }: { booking: Booking }) {
       booking={booking}
       heading={{
         title: tour.title,
-        subtitle: tour.withdrawn
-          ? `Withdrawn by ${tour.operator.displayName}`
-          : `${tour.priceText} · ${tour.operator.displayName}`,
+        subtitle: `${tour.priceText} · ${tour.operator.displayName}`,
         leading: <TourCoverImage cover={tour.cover} thumbnailSize={52} />,
         // Only its operator can open a withdrawn tour.
         onPress: tour.withdrawn

@@ -17,6 +17,9 @@ interface TourDateOptionProps extends TourDate {
   onSelect: (date: string) => void;
 }
 
+// At a larger scale, two dates do not fit side by side.
+const MAX_FONT_SCALE = 1.6;
+
 export function TourDateOption({
   date,
   seatsLeft,
@@ -36,6 +39,7 @@ export function TourDateOption({
         <AppText
           variant="compact"
           weight="semiBold"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color={isSelected ? 'accent' : 'text'}
         >
           {formatTourDate(date)}
@@ -43,6 +47,7 @@ export function TourDateOption({
         {showsSeatsLeft && (
           <AppText
             variant="detail"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isSelected ? 'accent' : 'textSecondary'}
           >
             {formatSeatsLeft(seatsLeft)}

@@ -1,10 +1,12 @@
 // A tour's upcoming dates with their seats left, of which one is selected.
 
 import { useState } from 'react';
+import { View } from 'react-native';
 import { TextLink } from '../../components/controls/TextLink';
 import { InlineError } from '../../components/feedback/InlineError';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { useIsCompactLayout } from '../../components/layout/useIsCompactLayout';
 import { AppText } from '../../components/text/AppText';
 import { describeUnavailability, type TourDate } from '../../domain/tour';
 import { TourDateOption } from './TourDateOption';
@@ -25,6 +27,8 @@ export function TourDateSection({
   onChange,
 }: TourDateSectionProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  // Two or three columns, less the gaps between them.
+  const columnWidth = useIsCompactLayout() ? '48.5%' : '31.6%';
   const visibleDates = dates.filter(
     ({ date }, index) => isExpanded || index < PREVIEW_COUNT || date === value
   );
@@ -43,13 +47,14 @@ export function TourDateSection({
       {dates.length > 0 ? (
         <Row role="radiogroup" aria-label="Date" wraps>
           {visibleDates.map(tourDate => (
-            <TourDateOption
-              key={tourDate.date}
-              {...tourDate}
-              isSelected={tourDate.date === value}
-              showsSeatsLeft
-              onSelect={onChange}
-            />
+            <View key={tourDate.date} style={{ width: columnWidth }}>
+              <TourDateOption
+                {...tourDate}
+                isSelected={tourDate.date === value}
+                showsSeatsLeft
+                onSelect={onChange}
+              />
+            </View>
           ))}
         </Row>
       ) : (

@@ -35,7 +35,7 @@ async function selectDate(name) {
 }
 
 describe('a traveller', () => {
-  test('a booking says that its tour was withdrawn', async () => {
+  test('a booking does not link to a withdrawn tour', async () => {
     const tour = buildTour({ withdrawn: true });
     await openTours({
       bookings: [buildBooking({ tour, status: 'cancelled' })],
@@ -43,7 +43,8 @@ describe('a traveller', () => {
 
     await pressButton('My bookings');
 
-    expect(screen.getByText('Withdrawn by Marco Bellini')).toBeOnTheScreen();
+    expect(screen.getByText('Tour withdrawn')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Èze/ })).toBeNull();
   });
 
   test('the date chosen in the list is the one booked', async () => {
