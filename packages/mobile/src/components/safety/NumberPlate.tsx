@@ -8,7 +8,12 @@ import { AppText } from '../text/AppText';
 export function NumberPlate({ plate }: { plate: string }) {
   const palette = usePalette();
   return (
-    <View style={[styles.plate, { borderColor: palette.text }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Plate ${plate}`}
+      style={[styles.plate, { borderColor: palette.text }]}
+    >
       <AppText variant="compact" weight="bold" maxFontSizeMultiplier={1.5}>
         {plate}
       </AppText>
