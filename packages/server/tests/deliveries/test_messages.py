@@ -7,7 +7,7 @@ from tests.factories.contacts import ContactFactory
 from tests.factories.drivers import DriverProfileFactory
 from tests.factories.places import StreetFactory
 from tests.factories.regions import RegionFactory
-from tests.factories.tracking import LocationPointFactory, format_time
+from tests.factories.tracking import LocationPointFactory, format_relative_timestamp
 from tests.factories.trips import OverdueTripFactory
 from waykeep.features.deliveries.sender import send_due_deliveries
 from waykeep.features.trips.deadlines import process_trip_deadlines
@@ -31,7 +31,7 @@ def raise_alert(client):
 def test_sos_is_useful_without_its_link(raise_alert, sms_outbox):
     RegionFactory()
     StreetFactory(name="Avenue d'Ostende")
-    fix = {"lat": 43.74, "lng": 7.42, "locatedAt": format_time(minutes=-4)}
+    fix = {"lat": 43.74, "lng": 7.42, "locatedAt": format_relative_timestamp(minutes=-4)}
 
     link_url = raise_alert(fix, display_name="Camille", phone="+33639980102")
 
@@ -57,7 +57,7 @@ def test_time_is_in_the_travellers_time_zone(raise_alert, clock, sms_outbox):
 
 
 def test_delayed_message_says_when_the_alert_was_raised(raise_alert, sms_outbox):
-    raise_alert({"raisedAt": format_time(minutes=-25)})
+    raise_alert({"raisedAt": format_relative_timestamp(minutes=-25)})
 
     assert "raised at 11:35 UTC on 15 March (25 min ago)" in sms_outbox[0].body
 

@@ -5,7 +5,7 @@ import factory
 from tests.factories.accounts import UserFactory
 from tests.factories.base import ModelFactory
 from tests.factories.contacts import ContactFactory
-from tests.factories.tracking import format_time
+from tests.factories.tracking import format_relative_timestamp
 from waykeep.core.clock import get_current_time
 from waykeep.features.tracking.service import UNRESOLVED_ALERT_LIFETIME
 from waykeep.features.trips.models import ANSWER_TIMEOUT, Trip, TripPlace, TripStatus
@@ -20,8 +20,8 @@ def build_trip_json(**fields):
         "origin": ORIGIN,
         "destination": DESTINATION,
         "mode": "drive",
-        "departAt": format_time(),
-        "expectedArriveAt": format_time(minutes=20),
+        "departAt": format_relative_timestamp(),
+        "expectedArriveAt": format_relative_timestamp(minutes=20),
         **fields,
     }
 

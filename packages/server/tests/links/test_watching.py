@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from tests.factories.links import LinkFactory
 from tests.factories.sharing import ShareSessionFactory
-from tests.factories.tracking import build_point_json, format_time
+from tests.factories.tracking import build_point_json, format_relative_timestamp
 from waykeep.core.database import db
 from waykeep.features.accounts.events import get_session_room
 from waykeep.features.accounts.models import AuthSession
@@ -74,7 +74,7 @@ def test_watcher_receives_each_new_point_once(
 
     [payload] = list_payloads(published_events, watcher)
     assert payload["eventId"] == str(link.event_id)
-    assert [point["at"] for point in payload["points"]] == [format_time(seconds=1)]
+    assert [point["at"] for point in payload["points"]] == [format_relative_timestamp(seconds=1)]
 
 
 def test_open_app_of_a_linked_contact_learns_of_an_sos(
@@ -121,7 +121,7 @@ def test_traveller_sees_the_first_view_time(user_client, watcher_client, watch_u
 
     watcher_client.post(f"{watch_url}/view")
 
-    assert get_recipient(user_client, event)["seenAt"] == format_time(seconds=-30)
+    assert get_recipient(user_client, event)["seenAt"] == format_relative_timestamp(seconds=-30)
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "is_watching"), [(60, True), (61, False)])
@@ -148,7 +148,7 @@ def test_traveller_sees_an_acknowledgement(user_client, watcher_client, watch_ur
     watch = watcher_client.post(f"{watch_url}/acknowledge").json
 
     assert get_recipient(user_client, event)["acknowledgedAt"] == watch["acknowledgedAt"]
-    assert watch["acknowledgedAt"] == format_time()
+    assert watch["acknowledgedAt"] == format_relative_timestamp()
 
 
 def test_other_contacts_see_an_acknowledgement(watcher_client, watch_url, link):

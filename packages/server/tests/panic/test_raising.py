@@ -9,7 +9,7 @@ from tests.factories.contacts import ContactFactory
 from tests.factories.panic import PanicAlertFactory
 from tests.factories.places import StreetFactory
 from tests.factories.sharing import ShareSessionFactory
-from tests.factories.tracking import LocationPointFactory, format_time
+from tests.factories.tracking import LocationPointFactory, format_relative_timestamp
 from tests.simultaneous_calls import call_simultaneously
 from waykeep.core.database import db
 from waykeep.features.deliveries.sender import send_due_deliveries
@@ -95,23 +95,26 @@ def test_alert_without_a_fix_uses_the_last_known_point(user, user_client, clock)
 
     alert = raise_alert(user_client)
 
-    assert (alert["lastLat"], alert["lastSeenAt"]) == (43.731, format_time(minutes=-40))
+    assert (alert["lastLat"], alert["lastSeenAt"]) == (
+        43.731,
+        format_relative_timestamp(minutes=-40),
+    )
 
 
 def test_fast_phone_clock_does_not_discard_the_fix(user_client):
-    alert = raise_alert(user_client, **FIX, locatedAt=format_time(hours=1))
+    alert = raise_alert(user_client, **FIX, locatedAt=format_relative_timestamp(hours=1))
 
-    assert alert["lastSeenAt"] == format_time()
+    assert alert["lastSeenAt"] == format_relative_timestamp()
 
 
 def test_slow_phone_clock_is_corrected(user_client):
-    phone_time = format_time(minutes=-3)
+    phone_time = format_relative_timestamp(minutes=-3)
 
     alert = raise_alert(
         user_client, **FIX, locatedAt=phone_time, raisedAt=phone_time, sentAt=phone_time
     )
 
-    assert alert["startedAt"] == alert["lastSeenAt"] == format_time()
+    assert alert["startedAt"] == alert["lastSeenAt"] == format_relative_timestamp()
 
 
 def test_alert_describes_its_location(user_client):

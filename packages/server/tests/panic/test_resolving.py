@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.contacts import ContactFactory
-from tests.factories.tracking import format_time
+from tests.factories.tracking import format_relative_timestamp
 from waykeep.features.deliveries.sender import send_due_deliveries
 
 
@@ -48,7 +48,10 @@ def test_all_clear_replaces_an_unsent_alert(user_client, alert_url, email_outbox
 
 
 def test_alert_resolved_offline_sends_one_message_that_says_both(user_client, email_outbox):
-    times = {"raisedAt": format_time(minutes=-30), "resolvedAt": format_time(minutes=-10)}
+    times = {
+        "raisedAt": format_relative_timestamp(minutes=-30),
+        "resolvedAt": format_relative_timestamp(minutes=-10),
+    }
 
     user_client.post("/api/panic-alerts", json=times)
     send_due_deliveries()
@@ -59,7 +62,10 @@ def test_alert_resolved_offline_sends_one_message_that_says_both(user_client, em
 
 
 def test_sos_resolved_offline_does_not_end_a_later_alert(user_client, alert_url, email_outbox):
-    times = {"raisedAt": format_time(minutes=-30), "resolvedAt": format_time(minutes=-10)}
+    times = {
+        "raisedAt": format_relative_timestamp(minutes=-30),
+        "resolvedAt": format_relative_timestamp(minutes=-10),
+    }
 
     user_client.post("/api/panic-alerts", json=times)
 
@@ -67,7 +73,9 @@ def test_sos_resolved_offline_does_not_end_a_later_alert(user_client, alert_url,
 
 
 def test_resolution_time_needs_no_raising_time(user_client):
-    response = user_client.post("/api/panic-alerts", json={"resolvedAt": format_time(minutes=-10)})
+    response = user_client.post(
+        "/api/panic-alerts", json={"resolvedAt": format_relative_timestamp(minutes=-10)}
+    )
 
     assert response.json["status"] == "resolved"
 
@@ -76,7 +84,9 @@ def test_replay_that_adds_a_resolution_time_resolves_the_alert(user_client):
     request = {"id": str(uuid4())}
     user_client.post("/api/panic-alerts", json=request)
 
-    response = user_client.post("/api/panic-alerts", json={**request, "resolvedAt": format_time()})
+    response = user_client.post(
+        "/api/panic-alerts", json={**request, "resolvedAt": format_relative_timestamp()}
+    )
 
     assert response.json["status"] == "resolved"
 

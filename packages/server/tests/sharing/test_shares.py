@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.contacts import ContactFactory
-from tests.factories.tracking import format_time
+from tests.factories.tracking import format_relative_timestamp
 from waykeep.features.deliveries.sender import send_due_deliveries
 
 
@@ -41,7 +41,10 @@ def test_share_ends_after_its_duration(user_client, start_share, clock):
 
     clock.advance_time(minutes=15)
 
-    assert (share["endsAt"], get_status(user_client, share)) == (format_time(), "ended")
+    assert (share["endsAt"], get_status(user_client, share)) == (
+        format_relative_timestamp(),
+        "ended",
+    )
 
 
 def test_share_without_a_duration_continues(user_client, start_share, clock):
@@ -64,7 +67,7 @@ def test_replayed_stop_keeps_the_end_time(user_client, start_share, clock):
 
     share = user_client.post(stop_url).json
 
-    assert (share["status"], share["endedAt"]) == ("ended", format_time(minutes=-5))
+    assert (share["status"], share["endedAt"]) == ("ended", format_relative_timestamp(minutes=-5))
 
 
 def test_replayed_start_sends_one_invitation(start_share, email_outbox):

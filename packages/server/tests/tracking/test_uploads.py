@@ -2,7 +2,11 @@ import pytest
 from sqlalchemy import event as sqlalchemy_event
 
 from tests.factories.sharing import ShareSessionFactory
-from tests.factories.tracking import LocationPointFactory, build_point_json, format_time
+from tests.factories.tracking import (
+    LocationPointFactory,
+    build_point_json,
+    format_relative_timestamp,
+)
 from tests.factories.trips import ActiveTripFactory, AlertedTripFactory, TripFactory
 from waykeep.core.database import db
 
@@ -37,8 +41,11 @@ def test_late_fix_does_not_move_the_marker(upload):
 
     share = upload(build_point_json(seconds=-300, lat=43.73))
 
-    assert (share["lastLat"], share["lastSeenAt"]) == (43.74, format_time())
-    assert list_times(share) == [format_time(seconds=-300), format_time()]
+    assert (share["lastLat"], share["lastSeenAt"]) == (43.74, format_relative_timestamp())
+    assert list_times(share) == [
+        format_relative_timestamp(seconds=-300),
+        format_relative_timestamp(),
+    ]
 
 
 def test_replayed_batch_with_duplicates_stores_each_point_once(upload):
@@ -50,9 +57,9 @@ def test_replayed_batch_with_duplicates_stores_each_point_once(upload):
 
 def test_replay_with_another_clock_offset_adds_no_point(upload):
     point = build_point_json(seconds=-200)
-    upload(point, sentAt=format_time(seconds=-180))
+    upload(point, sentAt=format_relative_timestamp(seconds=-180))
 
-    assert len(upload(point, sentAt=format_time(seconds=-183))["points"]) == 1
+    assert len(upload(point, sentAt=format_relative_timestamp(seconds=-183))["points"]) == 1
 
 
 @pytest.mark.parametrize(
@@ -61,7 +68,7 @@ def test_replay_with_another_clock_offset_adds_no_point(upload):
 def test_invalid_point_does_not_reject_its_batch(upload, fields):
     share = upload(build_point_json(seconds=-1, **fields), None, 7, build_point_json())
 
-    assert list_times(share) == [format_time()]
+    assert list_times(share) == [format_relative_timestamp()]
 
 
 @pytest.mark.parametrize("field", ["speed", "heading", "accuracyMeters", "batteryPercent"])
@@ -82,7 +89,7 @@ def test_implausible_fix_is_not_the_last_location(upload, fields):
 
     share = upload(build_point_json(**fields))
 
-    assert [share["lastSeenAt"]] == list_times(share) == [format_time(seconds=-10)]
+    assert [share["lastSeenAt"]] == list_times(share) == [format_relative_timestamp(seconds=-10)]
 
 
 def test_coarse_fix_is_used_when_there_is_no_other(upload):
@@ -101,7 +108,7 @@ def test_wrong_first_fix_is_overruled_after_30_seconds(upload):
 def test_phone_clock_error_is_corrected(upload, clock_error_seconds):
     point = build_point_json(seconds=clock_error_seconds)
 
-    assert upload(point, sentAt=point["at"])["lastSeenAt"] == format_time()
+    assert upload(point, sentAt=point["at"])["lastSeenAt"] == format_relative_timestamp()
 
 
 def test_point_from_before_the_start_is_not_stored(upload):
@@ -113,7 +120,11 @@ def test_long_trail_is_sampled_and_ends_at_the_last_point(upload):
 
     times = list_times(upload(*(build_point_json(seconds=-age) for age in range(500))))
 
-    assert (len(times), times[0], times[-1]) == (500, format_time(seconds=-998), format_time())
+    assert (len(times), times[0], times[-1]) == (
+        500,
+        format_relative_timestamp(seconds=-998),
+        format_relative_timestamp(),
+    )
 
 
 @pytest.mark.parametrize("trip_factory", [ActiveTripFactory, AlertedTripFactory])

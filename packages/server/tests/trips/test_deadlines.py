@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.contacts import ContactFactory
 from tests.factories.panic import PanicAlertFactory
-from tests.factories.tracking import format_time
+from tests.factories.tracking import format_relative_timestamp
 from tests.factories.trips import (
     ActiveTripFactory,
     AlertedTripFactory,
@@ -127,7 +127,10 @@ def test_late_start_and_queued_check_in_alert_nobody(
     user, user_client, run_worker_after, email_outbox
 ):
     ContactFactory(owner=user)
-    times = {"departAt": format_time(hours=-3), "expectedArriveAt": format_time(hours=-2)}
+    times = {
+        "departAt": format_relative_timestamp(hours=-3),
+        "expectedArriveAt": format_relative_timestamp(hours=-2),
+    }
     trip = user_client.post("/api/trips", json=build_trip_json(**times)).json
 
     user_client.post(f"/api/trips/{trip['id']}/start")
@@ -153,7 +156,7 @@ def test_unsent_prompt_is_dropped_after_a_check_in(user, user_client, clock, pus
 def test_extension_adds_to_the_arrival_time(user, user_client):
     trip = extend_trip(user_client, ActiveTripFactory(user=user))
 
-    assert trip["expectedArriveAt"] == format_time(minutes=35)
+    assert trip["expectedArriveAt"] == format_relative_timestamp(minutes=35)
 
 
 def test_extension_of_an_overdue_trip_counts_from_now(user, user_client, clock):
@@ -162,7 +165,10 @@ def test_extension_of_an_overdue_trip_counts_from_now(user, user_client, clock):
 
     trip = extend_trip(user_client, overdue_trip)
 
-    assert (trip["status"], trip["expectedArriveAt"]) == ("active", format_time(minutes=15))
+    assert (trip["status"], trip["expectedArriveAt"]) == (
+        "active",
+        format_relative_timestamp(minutes=15),
+    )
 
 
 def test_replayed_extension_extends_once(user, user_client):
@@ -171,7 +177,7 @@ def test_replayed_extension_extends_once(user, user_client):
 
     replay = extend_trip(user_client, trip, id=request_id)
 
-    assert replay["expectedArriveAt"] == format_time(minutes=35)
+    assert replay["expectedArriveAt"] == format_relative_timestamp(minutes=35)
 
 
 def test_extended_trip_prompts_again(user, user_client, run_worker_after, push_outbox):

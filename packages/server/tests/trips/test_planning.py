@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.contacts import ContactFactory
 from tests.factories.drivers import DriverProfileFactory
-from tests.factories.tracking import build_point_json, format_time
+from tests.factories.tracking import build_point_json, format_relative_timestamp
 from tests.factories.trips import ActiveTripFactory, TripFactory, build_trip_json
 from tests.simultaneous_calls import call_simultaneously
 
@@ -14,11 +14,11 @@ def create_trip(client, **fields):
 
 
 def test_deadline_is_the_arrival_plus_ten_minutes_of_grace(user_client):
-    trip = create_trip(user_client, expectedArriveAt=format_time(minutes=20))
+    trip = create_trip(user_client, expectedArriveAt=format_relative_timestamp(minutes=20))
 
     assert trip["status"] == "planned"
-    assert trip["deadlineAt"] == format_time(minutes=30)
-    assert trip["alertContactsAt"] == format_time(minutes=35)
+    assert trip["deadlineAt"] == format_relative_timestamp(minutes=30)
+    assert trip["alertContactsAt"] == format_relative_timestamp(minutes=35)
 
 
 def test_contacts_default_to_those_with_trips_on(user, user_client):
@@ -35,7 +35,7 @@ def test_another_users_contact_is_refused(user_client):
 
 
 def test_arrival_before_departure_is_refused(user_client):
-    response = create_trip(user_client, expectedArriveAt=format_time(minutes=-1))
+    response = create_trip(user_client, expectedArriveAt=format_relative_timestamp(minutes=-1))
 
     assert response["code"] == "arrival_before_departure"
 
@@ -87,10 +87,12 @@ def test_one_trip_is_active_at_a_time(user, user_client):
 def test_queued_start_keeps_the_points_since_the_tap(user, user_client):
     trip_url = f"/api/trips/{TripFactory(user=user).id}"
 
-    user_client.post(f"{trip_url}/start", query_string={"startedAt": format_time(minutes=-10)})
+    user_client.post(
+        f"{trip_url}/start", query_string={"startedAt": format_relative_timestamp(minutes=-10)}
+    )
     user_client.post("/api/location-points", json={"points": [build_point_json(seconds=-300)]})
 
-    assert user_client.get(trip_url).json["lastSeenAt"] == format_time(seconds=-300)
+    assert user_client.get(trip_url).json["lastSeenAt"] == format_relative_timestamp(seconds=-300)
 
 
 @pytest.mark.parametrize(("status", "expected_count"), [("planned", 2), ("active", 1)])

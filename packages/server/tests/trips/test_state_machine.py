@@ -16,7 +16,7 @@ from hypothesis.stateful import (
 
 from tests.factories.accounts import UserFactory
 from tests.factories.contacts import ContactFactory
-from tests.factories.tracking import format_time
+from tests.factories.tracking import format_relative_timestamp
 from tests.factories.trips import build_trip_json
 from waykeep.features.deliveries.sender import send_due_deliveries
 from waykeep.features.trips.deadlines import process_trip_deadlines
@@ -42,8 +42,8 @@ class TripMachine(RuleBasedStateMachine):
     )
     def create_trip(self, arrival_minutes, grace_minutes, is_started):
         request = build_trip_json(
-            departAt=format_time(hours=-1),
-            expectedArriveAt=format_time(minutes=arrival_minutes),
+            departAt=format_relative_timestamp(hours=-1),
+            expectedArriveAt=format_relative_timestamp(minutes=arrival_minutes),
             graceMinutes=grace_minutes,
         )
         self.url = f"/api/trips/{self.client.post('/api/trips', json=request).json['id']}"

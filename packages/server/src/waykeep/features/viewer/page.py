@@ -22,19 +22,21 @@ class Summary:
 
 def build_summary(watch: WatchResponse) -> Summary:
     if watch.ended_at and not watch.is_open:
-        return build_ended_summary(watch, format_time(watch.ended_at, watch.time_zone))
+        return build_ended_summary(watch, format_local_time(watch.ended_at, watch.time_zone))
     if watch.kind == EventKind.PANIC:
-        raised_time = format_time(watch.alerted_at or watch.started_at, watch.time_zone)
+        raised_time = format_local_time(watch.alerted_at or watch.started_at, watch.time_zone)
         explanation = f"They raised an SOS at {raised_time}, and chose you to be told."
         return Summary("SOS", "danger", "siren", "needs help", explanation)
     if watch.trip:
-        due_time = format_time(watch.trip.expected_arrive_at, watch.time_zone)
+        due_time = format_local_time(watch.trip.expected_arrive_at, watch.time_zone)
         explanation = (
             f"Due at {watch.trip.destination.name} at {due_time}. "
             "No check-in, and no reply when we asked “Are you safe?”"
         )
         return Summary("Trip overdue", "danger", "clock", "hasn’t checked in", explanation)
-    end = format_time(watch.ends_at, watch.time_zone) if watch.ends_at else "they stop sharing"
+    end = (
+        format_local_time(watch.ends_at, watch.time_zone) if watch.ends_at else "they stop sharing"
+    )
     headline, explanation = "is sharing their location", f"You can follow them until {end}."
     if watch.status == WatchStatus.STALE:
         return Summary("Stale", "warning", "clock", headline, explanation)
@@ -56,7 +58,7 @@ def build_ended_summary(watch: WatchResponse, end_time: str) -> Summary:
     return Summary("Expired", "warning", "clock", "hasn’t said they’re safe", explanation)
 
 
-def format_time(time: datetime, time_zone: str) -> str:
+def format_local_time(time: datetime, time_zone: str) -> str:
     """Return the traveller's local time, with the date unless it is today."""
     zone = ZoneInfo(time_zone)
     local_time = time.astimezone(zone)

@@ -87,5 +87,5 @@ def render_watch(link: Link) -> str:
         and page.build_directions_url(point.lat, point.lng, request.user_agent.string),
         trail=[[trail_point.lng, trail_point.lat] for trail_point in watch.trail],
         format_age=format_age,
-        format_time=lambda time: page.format_time(time, watch.time_zone),
+        format_local_time=lambda time: page.format_local_time(time, watch.time_zone),
     )

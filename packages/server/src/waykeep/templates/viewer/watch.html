@@ -31,7 +31,7 @@
   <div class="card row" id="position" data-position="{{ [point.lng, point.lat] | tojson | forceescape }}" data-trail="{{ trail | tojson | forceescape }}" data-name="{{ watch.traveller_name }}" data-kind="{{ watch.kind }}">
     <div class="flexible">
       <b>
-        Last seen {{ format_time(point.at) }} ·
+        Last seen {{ format_local_time(point.at) }} ·
         <span class="unbroken {{ 'late' if watch.status == 'stale' }}">{{ format_age(point.at) }}</span>
       </b>
       {% if watch.location_description %}<small>{{ watch.location_description.name }}</small>{% endif %}
@@ -64,7 +64,7 @@
   {% endif %}
 
   {% for acknowledgement in watch.acknowledgements %}
-  <p class="notice success">{{ icon("hand") }} {{ acknowledgement.name }} is on it, since {{ format_time(acknowledgement.acknowledged_at) }}</p>
+  <p class="notice success">{{ icon("hand") }} {{ acknowledgement.name }} is on it, since {{ format_local_time(acknowledgement.acknowledged_at) }}</p>
   {% endfor %}
 
   {% if watch.is_open %}
