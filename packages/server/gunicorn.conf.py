@@ -1,5 +1,7 @@
 """Gunicorn settings, which it reads from the working directory."""
 
+import gc
+
 from gunicorn.config import Config
 from gunicorn.glogging import Logger
 
@@ -11,6 +13,11 @@ class JsonLogger(Logger):
         super().setup(cfg)
         for handler in self.error_log.handlers:
             handler.setFormatter(create_log_formatter())
+
+
+def post_worker_init(_worker: object) -> None:
+    """A full garbage collection would scan the loaded app, and pause every request meanwhile."""
+    gc.freeze()
 
 
 # Leave `accesslog` unset: it would write link tokens and coordinates. The app logs requests.

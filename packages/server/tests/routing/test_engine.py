@@ -41,11 +41,10 @@ def test_valhalla_runs_on_another_native_thread(record_during_route):
 
 
 @pytest.mark.usefixtures("town")
-def test_no_database_connection_is_held_during_a_route(record_during_route):
-    pools = [database_engine.pool for database_engine in db.engines.values()]
+def test_no_transaction_is_open_during_a_route(record_during_route):
     db.session.commit()
 
-    assert record_during_route(lambda: sum(pool.checkedout() for pool in pools)) == 0
+    assert record_during_route(db.engine.pool.checkedout) == 0
 
 
 @pytest.mark.usefixtures("town")

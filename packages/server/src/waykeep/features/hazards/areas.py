@@ -45,6 +45,11 @@ class BoundingBox:
     east: float
     north: float
 
+    @classmethod
+    def from_points(cls, points: Sequence[LngLat]) -> "BoundingBox":
+        lngs, lats = zip(*points, strict=True)
+        return cls(min(lngs), min(lats), max(lngs), max(lats))
+
     @property
     def width_degrees(self) -> float:
         difference = self.east - self.west
@@ -68,6 +73,18 @@ class BoundingBox:
             west <= position.lng <= east for west, east in self.list_longitude_ranges()
         )
 
+    def encloses(self, other: "BoundingBox") -> bool:
+        """Neither box may cross the antimeridian."""
+        return (self.west <= other.west and other.east <= self.east) and (
+            self.south <= other.south and other.north <= self.north
+        )
+
+    def overlaps(self, other: "BoundingBox") -> bool:
+        """Neither box may cross the antimeridian."""
+        return (self.west <= other.east and other.west <= self.east) and (
+            self.south <= other.north and other.south <= self.north
+        )
+
     @property
     def range_count(self) -> int:
         return len(self.list_longitude_ranges())
@@ -89,12 +106,16 @@ def build_box_condition(model: type[LocationColumns], range_count: int) -> Colum
     return or_(*conditions)
 
 
+def split_path(path: Sequence[LngLat]) -> list[Sequence[LngLat]]:
+    start_indexes = range(0, len(path) - 1, SEGMENTS_PER_SECTION)
+    return [path[index : index + SEGMENTS_PER_SECTION + 1] for index in start_indexes]
+
+
 def build_path_parameters(path: Sequence[LngLat]) -> dict[str, bytes]:
     """Return the parameters of PATH_SECTIONS for a path of 2 or more points."""
-    start_indexes = range(0, len(path) - 1, SEGMENTS_PER_SECTION)
-    parts = [WKB_HEADER.pack(WKB_LITTLE_ENDIAN, WKB_MULTI_LINE_STRING, len(start_indexes))]
-    for index in start_indexes:
-        section = path[index : index + SEGMENTS_PER_SECTION + 1]
+    sections = split_path(path)
+    parts = [WKB_HEADER.pack(WKB_LITTLE_ENDIAN, WKB_MULTI_LINE_STRING, len(sections))]
+    for section in sections:
         parts.append(WKB_HEADER.pack(WKB_LITTLE_ENDIAN, WKB_LINE_STRING, len(section)))
         parts.append(struct.pack(f"<{2 * len(section)}d", *chain.from_iterable(section)))
     return {"path_wkb": b"".join(parts)}

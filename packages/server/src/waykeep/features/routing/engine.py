@@ -1,6 +1,8 @@
 """Calls to the routing engine, with its failures as service errors."""
 
+import time
 from collections.abc import Iterator
+from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import BoundedSemaphore
 from uuid import UUID
@@ -13,6 +15,8 @@ from waykeep.gateways.routing import (
     MissingGraphError,
     NoRouteError,
     OutsideGraphError,
+    Route,
+    RouteParameters,
     RoutingService,
 )
 
@@ -21,8 +25,10 @@ BOUNDS_MARGIN_DEGREES = 0.05
 # Per process. The others wait, which leaves the event loop and the processors free for alerts.
 MAX_CONCURRENT_REQUEST_COUNT = 2
 CAPACITY_TIMEOUT_SECONDS = 8
+ENGINE_START_SECONDS = 0.0005
 
 capacity = BoundedSemaphore(MAX_CONCURRENT_REQUEST_COUNT)
+executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUEST_COUNT)
 
 
 @contextmanager
@@ -63,3 +69,13 @@ def use_routing_engine() -> Iterator[RoutingService]:
         raise NotFoundError(str(error), code="outside_covered_area") from error
     except MissingGraphError as error:
         raise UnavailableError("routing_unavailable", str(error)) from error
+
+
+def start_route(
+    engine: RoutingService, graph_id: UUID, parameters: RouteParameters
+) -> Future[Route]:
+    """Compute a route while the caller does other work."""
+    future = executor.submit(engine.compute_route, graph_id, parameters)
+    # The engine's thread needs the interpreter lock to start, and then releases it.
+    time.sleep(ENGINE_START_SECONDS)
+    return future

@@ -4,10 +4,13 @@ from dataclasses import dataclass, replace
 from typing import Literal
 from uuid import UUID
 
+from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
+from waykeep.features.hazards.area_snapshot import load_area_snapshot
+from waykeep.features.hazards.areas import BoundingBox
 from waykeep.features.hazards.models import HazardType
 from waykeep.features.hazards.search import list_hazards_along_path
-from waykeep.features.routing.engine import use_routing_engine
+from waykeep.features.routing.engine import start_route, use_routing_engine
 from waykeep.gateways.routing import AreaPenalty, Route, RouteParameters, TripMode
 
 MAX_EXTRA_DURATION_RATIO = 0.25
@@ -16,6 +19,8 @@ MAX_ATTEMPT_COUNT = 3
 MAX_PENALTY_COUNT = 100
 # One hotspot stands for at least three crashes.
 HOTSPOT_WEIGHT = 3
+AREA_MARGIN_RATIO = 0.5
+MIN_AREA_MARGIN_METERS = 1000
 
 
 @dataclass(frozen=True)
@@ -39,14 +44,42 @@ class AssessedRoute:
         return sum(hazard.weight for hazard in self.hazards)
 
 
-def compute_assessed_route(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
+def list_relevant_types(mode: TripMode) -> set[HazardType]:
+    return set(HazardType) - {HazardType.POTHOLE} if mode is TripMode.WALK else set(HazardType)
+
+
+def estimate_route_area(parameters: RouteParameters) -> BoundingBox:
+    """Return a box that most routes between the two points stay in."""
+    origin, destination = parameters.origin, parameters.destination
+    box = BoundingBox.from_points([(origin.lng, origin.lat), (destination.lng, destination.lat)])
+    margin_meters = calculate_distance_meters(origin, destination) * AREA_MARGIN_RATIO
+    return box.expand(max(margin_meters, MIN_AREA_MARGIN_METERS))
+
+
+def compute_fastest_route(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
+    """Load the area's hazards while the engine works, so that a clear route waits for no query."""
     with use_routing_engine() as engine:
-        route = engine.compute_route(graph_id, parameters)
+        future = start_route(engine, graph_id, parameters)
+        types = list_relevant_types(parameters.mode)
+        snapshot = load_area_snapshot(estimate_route_area(parameters), types)
+        route = future.result()
+    if snapshot and snapshot.is_path_clear(route.geometry):
+        return AssessedRoute(route, hazards=set())
+    return assess_route(route, parameters.mode)
+
+
+def compute_detour(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
+    with use_routing_engine() as engine:
+        return assess_route(engine.compute_route(graph_id, parameters), parameters.mode)
+
+
+def assess_route(route: Route, mode: TripMode) -> AssessedRoute:
     found = list_hazards_along_path(route.geometry)
+    types = list_relevant_types(mode)
     hazards = {
         RouteHazard(hazard.id, hazard.type, hazard.lat, hazard.lng)
         for hazard in found.hazards
-        if not (parameters.mode is TripMode.WALK and hazard.type is HazardType.POTHOLE)
+        if hazard.type in types
     }
     hotspots = {
         RouteHazard(spot.id, "hotspot", spot.lat, spot.lng, spot.radius_meters, HOTSPOT_WEIGHT)
@@ -71,7 +104,7 @@ def find_route_with_fewer_hazards(
         if not best.hazards:
             break
         penalties = build_penalties(known_hazards, seconds_per_weight)
-        candidate = compute_assessed_route(graph_id, replace(parameters, penalties=penalties))
+        candidate = compute_detour(graph_id, replace(parameters, penalties=penalties))
         extra_seconds = candidate.route.duration_seconds - fastest_seconds
         if extra_seconds > allowed_extra_seconds:
             # Below the price per hazard of this detour, the engine chooses a shorter one.

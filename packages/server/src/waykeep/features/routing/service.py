@@ -5,7 +5,7 @@ from waykeep.features.routing.engine import get_covering_graph_id, reserve_routi
 from waykeep.features.routing.hazard_avoidance import (
     AssessedRoute,
     RouteHazard,
-    compute_assessed_route,
+    compute_fastest_route,
     find_route_with_fewer_hazards,
 )
 from waykeep.features.routing.schemas import (
@@ -23,7 +23,7 @@ def compute_routes(request: RouteRequest) -> list[RouteResponse]:
     parameters = RouteParameters(
         request.origin, request.destination, request.mode, request.heading_degrees
     )
-    fastest = compute_assessed_route(graph_id, parameters)
+    fastest = compute_fastest_route(graph_id, parameters)
     alternative = find_route_with_fewer_hazards(graph_id, parameters, fastest)
     # The engine minimises a cost that includes turn penalties, so a detour can take less time.
     if alternative and alternative.route.duration_seconds <= fastest.route.duration_seconds:
