@@ -108,7 +108,6 @@ test('an SOS to many contacts that is delayed, refused and then expires', async 
   await pressButton(page, 'Send now');
   await captureWithText(page, 'We keep trying', 'panic-delayed');
   releaseRequests();
-  await pressButton(page, /^Your SOS wasn’t sent/);
   await captureWithText(page, /^SOS not sent$/, 'panic-refused');
 
   await page.unrouteAll();
@@ -146,4 +145,21 @@ test('an SOS without contacts or the location permission', async ({
   await pressButton(page, 'Send now');
   await expect(page.getByText('No contacts were alerted.')).toBeVisible();
   await captureScreen(page, 'panic-no-contacts');
+});
+
+test('an SOS before the contacts have loaded', async ({ openPhone }) => {
+  const account = await createAccount();
+  await createContact(account);
+  const page = await openPhone();
+  await holdRequests(page, '/contacts');
+  await page.evaluate(
+    authSession => window.simulator.services.session.startSession(authSession),
+    { token: account.token, user: account.user }
+  );
+  await showCountdown(page);
+  await captureScreen(page, 'panic-countdown-contacts-loading');
+
+  await setOnline(page, false);
+  await pressButton(page, 'Send now');
+  await captureScreen(page, 'panic-offline-contacts-loading');
 });

@@ -83,6 +83,13 @@ test('planning without contacts, permissions or a connection', async ({
   await pressButton(page, /^Plan trip/);
   await captureWithText(page, 'Choose who to alert', 'plan-trip-empty');
 
+  await setPermissionStatus(page, 'backgroundLocation', 'granted');
+  await setPermissionStatus(page, 'notifications', 'blocked');
+  await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plan-trip-no-notifications');
+  await setPermissionStatus(page, 'notifications', 'granted');
+  await setPermissionStatus(page, 'backgroundLocation', 'blocked');
+
   await setOnline(page, false);
   await page.evaluate(
     destination =>

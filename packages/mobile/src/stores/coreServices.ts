@@ -5,6 +5,7 @@ import type { AxiosAdapter } from 'axios';
 import { fetchUser, updateUser } from '../services/api/accounts';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { createHttpClient, type HttpClient } from '../services/api/httpClient';
+import { isRaiseWrite } from '../services/api/panic';
 import { createQueryClient } from '../services/api/queryClient';
 import { watchQuery } from '../services/api/watchQuery';
 import type { Device } from '../services/device/device';
@@ -85,12 +86,14 @@ export async function loadCoreServices(dependencies: AppDependencies) {
     }
   });
 
-  offlineQueue.droppedWrites.subscribe(({ write, error }) =>
+  offlineQueue.droppedWrites.subscribe(({ write, error }) => {
+    // The SOS screen says so itself, and a toast could cover its emergency call.
+    if (isRaiseWrite(write)) return;
     feedback.showToast(
       'warning',
       `${write.description} wasn’t sent. ${getErrorMessage(error)}`
-    )
-  );
+    );
+  });
 
   return {
     apiUrl,

@@ -153,6 +153,7 @@ export async function loadPanic(core: CoreServices, tracking: Tracking) {
     if (!isRaiseWrite(write)) return;
     wasRefused = true;
     updatePhase();
+    showPanicScreen();
   });
 
   session.runWhileSignedIn(user => {

@@ -12,6 +12,7 @@ import { AppText } from '../../components/text/AppText';
 import { Avatar } from '../../components/text/Avatar';
 import { IconCircle } from '../../components/text/IconCircle';
 import { formatVehicleName, formatVehicleSize } from '../../domain/driver';
+import { formatCount } from '../../domain/formatting';
 import { useDriverPhotoUrl } from '../../hooks/useDriver';
 import type { Driver } from '../../services/api/drivers';
 import { UpvoteButton } from './UpvoteButton';
@@ -41,7 +42,9 @@ export function DriverOverview({ driver }: { driver: Driver }) {
         >
           <Row justify="space-between" gap="xs" wraps>
             <AppText variant="detail" color="textSecondary">
-              {formatVehicleSize(driver)}
+              {driver.make
+                ? formatVehicleSize(driver)
+                : formatCount(driver.seats, 'seat')}
             </AppText>
             {driver.plate ? <NumberPlate plate={driver.plate} /> : null}
           </Row>

@@ -237,6 +237,35 @@ test('a refused SOS says that it was not sent', async () => {
   expect(screen.getByText('SOS not sent')).toBeOnTheScreen();
 });
 
+test('a refused SOS covers the emergency call with no toast', async () => {
+  const { server, services } = await renderWithContact();
+  server.failRoute(
+    'POST',
+    '/panic-alerts',
+    new FakeHttpError(403, 'forbidden')
+  );
+
+  await holdSos();
+
+  expect(services.feedback.store.getState().toasts).toEqual([]);
+});
+
+test('a queued SOS that is refused opens the SOS screen again', async () => {
+  const { device, server } = await renderWithContact();
+  await act(async () => device.connectivity.isOnline.set(false));
+  await holdSos();
+  await pressButton('Back');
+  server.failRoute(
+    'POST',
+    '/panic-alerts',
+    new FakeHttpError(403, 'forbidden')
+  );
+
+  await act(async () => device.connectivity.isOnline.set(true));
+
+  expect(await screen.findByText('Send SOS again')).toBeOnTheScreen();
+});
+
 test('the banner leads back to an active SOS', async () => {
   await renderWithContact();
   await holdSos();
