@@ -152,6 +152,16 @@ test('a missed check-in', async ({ openPhone }) => {
   await expect(page.getByText(/wasn’t sent/)).toBeVisible();
   await expect(page.getByText(/wasn’t sent/)).toBeHidden();
   await captureWithText(page, 'E-mail sent', 'trip-alerted');
+  await captureLoadingAndError(
+    page,
+    { name: 'trip-alerted', path: '/trips/*' },
+    () =>
+      page.evaluate(() => {
+        void window.simulator.services.queryClient.resetQueries({
+          queryKey: ['trips'],
+        });
+      })
+  );
 
   await pressButton(page, 'Check in');
   await page.getByText(/telling your contacts/).click();

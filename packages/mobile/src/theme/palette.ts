@@ -46,7 +46,7 @@ export const lightPalette = {
 export type Palette = typeof lightPalette;
 export type ColorName = keyof Palette;
 
-export const darkPalette: Palette = {
+const darkPalette: Palette = {
   ...sharedColors,
   background: '#1C1C1E',
   card: '#242426',

@@ -5,7 +5,7 @@ import { toApiError } from './ApiError';
 
 export type HttpClient = AxiosInstance;
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface HttpClientOptions {
   apiUrl: string;
