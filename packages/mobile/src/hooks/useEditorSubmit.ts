@@ -52,7 +52,6 @@ export function useEditorSubmit<Values extends FieldValues>(
     onSubmit: submitForm,
     isSubmitting,
     errorMessage:
-      errorMessage ??
-      (hasFieldErrors ? 'Check the marked fields above.' : undefined),
+      errorMessage ?? (hasFieldErrors ? 'Check the marked fields.' : undefined),
   };
 }

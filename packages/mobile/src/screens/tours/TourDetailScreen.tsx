@@ -57,14 +57,15 @@ export function TourDetailScreen({
   const renderTour = (tour: Tour) => (
     <>
       {isOwnTour && tour.hidden && <HiddenNotice kind="tour" />}
-      <TourOverview tour={tour} />
-      {tour.withdrawn ? (
+      {tour.withdrawn && (
         <Notice
           icon={CalendarX}
           title="This tour was withdrawn"
           message="It can no longer be booked."
         />
-      ) : (
+      )}
+      <TourOverview tour={tour} />
+      {!tour.withdrawn && (
         <TourDateSection
           dates={tour.upcomingDates}
           value={date}
