@@ -3,7 +3,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { getBannerPlacements, SOS_CLEARANCE } from './chromeLayout';
+import {
+  getBannerPlacements,
+  SOS_CLEARANCE,
+  type BannerSize,
+} from './chromeLayout';
 import { useMapScene } from './mapScene';
 
 interface MapBannerStackProps {
@@ -11,30 +15,39 @@ interface MapBannerStackProps {
   banners: ReactElement[];
 }
 
+const NO_SIZE: BannerSize = { height: 0, fullWidthHeight: 0 };
+
 export function MapBannerStack({ banners }: MapBannerStackProps) {
   const { store } = useMapScene();
   const availableHeight = useStore(
     store,
     state => state.layoutHeight - state.headerHeight - state.sheetHeight
   );
-  const [heightsByKey, setHeightsByKey] = useState<Record<string, number>>({});
-  const heights = banners.map(({ key }) => heightsByKey[String(key)] ?? 0);
-  const placements = getBannerPlacements(heights, availableHeight);
-  const bannersHeight = heights
+  const [sizesByKey, setSizesByKey] = useState<Record<string, BannerSize>>({});
+  const sizes = banners.map(({ key }) => sizesByKey[String(key)] ?? NO_SIZE);
+  const placements = getBannerPlacements(sizes, availableHeight);
+  const bannersHeight = sizes
     .filter((_, index) => placements[index] !== 'hidden')
-    .reduce((sum, height) => sum + height, 0);
+    .reduce((sum, { height }) => sum + height, 0);
 
   useEffect(() => store.setState({ bannersHeight }), [store, bannersHeight]);
 
-  function handleLayout(key: string, height: number) {
-    setHeightsByKey(previous => ({ ...previous, [key]: Math.round(height) }));
+  function handleLayout(index: number, height: number) {
+    const fullWidthHeight =
+      placements[index] === 'fullWidth'
+        ? height
+        : Math.min(height, sizes[index].fullWidthHeight);
+    setSizesByKey(previous => ({
+      ...previous,
+      [String(banners[index].key)]: { height, fullWidthHeight },
+    }));
   }
 
   return banners.map((banner, index) => (
     <View
       key={banner.key}
       onLayout={({ nativeEvent }) =>
-        handleLayout(String(banner.key), nativeEvent.layout.height)
+        handleLayout(index, Math.round(nativeEvent.layout.height))
       }
       style={[
         styles.fullWidth,

@@ -13,22 +13,31 @@ const MIN_HEIGHT_FOR_COLUMN = 228;
 // The position dot.
 const MIN_CAMERA_HEIGHT = 24;
 
-export type BannerPlacement = 'fullWidth' | 'besideSos' | 'hidden';
+export interface BannerSize {
+  height: number;
+  /** Less than `height` while the banner's text wraps beside SOS. */
+  fullWidthHeight: number;
+}
+
+type BannerPlacement = 'fullWidth' | 'besideSos' | 'hidden';
 
 /**
  * Places stacked banners in `availableHeight`, which ends at the sheet. One that
  * the sheet would cut off is hidden, unless it is the first, the most urgent.
  */
 export function getBannerPlacements(
-  bannerHeights: number[],
+  sizes: BannerSize[],
   availableHeight: number
 ): BannerPlacement[] {
   let bottom = 0;
-  return bannerHeights.map(height => {
-    const isFirst = bottom === 0;
+  return sizes.map(({ height, fullWidthHeight }) => {
+    const top = bottom;
     bottom += height;
-    if (bottom <= availableHeight - SOS_CLEARANCE) return 'fullWidth';
-    return bottom <= availableHeight || isFirst ? 'besideSos' : 'hidden';
+    const fitsAboveSos =
+      top + fullWidthHeight <= availableHeight - SOS_CLEARANCE;
+    // A new banner is first measured at the full width.
+    if (fitsAboveSos || height === 0) return 'fullWidth';
+    return bottom <= availableHeight || top === 0 ? 'besideSos' : 'hidden';
   });
 }
 

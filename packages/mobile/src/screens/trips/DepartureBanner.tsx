@@ -8,6 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Banner } from '../../components/feedback/Banner';
 import { Row } from '../../components/layout/Row';
+import { useIsNarrowPhone } from '../../components/layout/useIsNarrowPhone';
 import { useServices } from '../../context/ServicesContext';
 import { isDueToDepart, type TripPlan } from '../../domain/trip';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -25,6 +26,7 @@ export function DepartureBanner() {
 function DueTripBanner({ plans }: { plans: TripPlan[] }) {
   const navigation = useNavigation();
   const startPlannedTrip = useStartPlannedTrip();
+  const isNarrowPhone = useIsNarrowPhone();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   const plan = plans.find(candidate => isDueToDepart(candidate, nowMs));
   if (!plan) return null;
@@ -33,7 +35,7 @@ function DueTripBanner({ plans }: { plans: TripPlan[] }) {
       icon={CalendarClock}
       tone="accent"
       title="Time to leave"
-      message={`For ${plan.destination.name}`}
+      message={isNarrowPhone ? undefined : `For ${plan.destination.name}`}
       trailing={
         <Row gap="xs">
           <IconButton
