@@ -36,7 +36,7 @@ MIN_CLUSTER_CELL_DEGREES = 1e-6
 ROUTE_CORRIDOR_METERS = 20
 HAZARDS_ADAPTER = TypeAdapter(list[HazardResponse])
 
-# The fields of HazardResponse under their JSON names. Rows load faster than ORM instances.
+# The fields of HazardResponse under their JSON names.
 ACTIVE_HAZARD_COLUMNS = [
     literal(HazardStatus.ACTIVE.value).label("status"),
     *(
@@ -108,14 +108,15 @@ def list_clusters(box: BoundingBox) -> list[HazardClusterResponse]:
 def list_hazards_near(center: Position, radius_meters: int) -> NearbyHazardsResponse:
     """Return the hazards, nearest first, and the hotspots around `center`."""
     point = func.geography(build_point(center.lat, center.lng))
-    rows = fetch_rows(
+    nearest = (
         select_active_hazards()
         .where(build_distance_condition(Hazard.geography, point, radius_meters))
         # Not the <-> operator, whose index scan can fail with "tuples in wrong order".
         .order_by(func.ST_Distance(Hazard.geography, point, USE_SPHEROID))
         .limit(MAX_NEARBY_HAZARD_COUNT + 1)
     )
-    hazards = [HazardResponse(**row._mapping) for row in rows]
+    ((hazards_json,),) = fetch_rows(select(aggregate_json(nearest.subquery())))
+    hazards = HAZARDS_ADAPTER.validate_json(hazards_json)
     if len(hazards) > MAX_NEARBY_HAZARD_COUNT:
         first_omitted_hazard = hazards.pop()
         radius_meters = math.floor(calculate_distance_meters(center, first_omitted_hazard))
