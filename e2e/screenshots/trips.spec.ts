@@ -24,6 +24,17 @@ async function createTraveller() {
   return account;
 }
 
+async function openPlanToBeach(page: Page): Promise<void> {
+  await page.evaluate(
+    destination =>
+      window.simulator.services.homeSheet.openSheet({
+        kind: 'planTrip',
+        destination,
+      }),
+    LARVOTTO_BEACH
+  );
+}
+
 async function openTripDetail(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Activity' }).click();
   await page
@@ -91,14 +102,7 @@ test('planning without contacts, permissions or a connection', async ({
   await setPermissionStatus(page, 'backgroundLocation', 'blocked');
 
   await setOnline(page, false);
-  await page.evaluate(
-    destination =>
-      window.simulator.services.homeSheet.openSheet({
-        kind: 'planTrip',
-        destination,
-      }),
-    LARVOTTO_BEACH
-  );
+  await openPlanToBeach(page);
   await pressButton(page, 'Start');
   await captureWithText(page, 'Set when you expect', 'plan-trip-offline');
 
@@ -112,14 +116,7 @@ test('planning without contacts, permissions or a connection', async ({
   await pressButton(page, 'Continue anyway');
   await captureWithText(page, 'aren’t on yet', 'trip-unconfirmed');
 
-  await page.evaluate(
-    destination =>
-      window.simulator.services.homeSheet.openSheet({
-        kind: 'planTrip',
-        destination,
-      }),
-    LARVOTTO_BEACH
-  );
+  await openPlanToBeach(page);
   await captureWithText(page, 'already on a trip', 'plan-trip-during-trip');
 });
 
