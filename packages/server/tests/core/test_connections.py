@@ -1,10 +1,11 @@
 import time
 
 import psycopg
+import pytest
 from sqlalchemy import func, select, text
 
 from waykeep.core.connection_pool import MAX_UNCHECKED_IDLE_SECONDS
-from waykeep.core.database import db, fetch_rows
+from waykeep.core.database import db, fetch_driver_row, fetch_rows
 
 
 def test_idle_connection_that_postgres_closed_is_replaced(app, database_url):
@@ -30,3 +31,18 @@ def test_fetch_rows_replaces_an_idle_connection_that_postgres_closed(app):
     time.sleep(MAX_UNCHECKED_IDLE_SECONDS)
 
     assert fetch_rows(select(func.pg_backend_pid())) != [(backend_pid,)]
+
+
+def test_fetch_driver_row_replaces_an_idle_connection_that_postgres_closed(app):
+    row = fetch_driver_row("SELECT pg_backend_pid() AS pid", {})
+    db.session.execute(select(func.pg_terminate_backend(row["pid"], 10000)))
+    time.sleep(MAX_UNCHECKED_IDLE_SECONDS)
+
+    assert fetch_driver_row("SELECT pg_backend_pid() AS pid", {}) != row
+
+
+def test_fetch_driver_row_discards_a_connection_that_broke_during_its_statement(app):
+    with pytest.raises(psycopg.OperationalError):
+        fetch_driver_row("SELECT pg_terminate_backend(pg_backend_pid())", {})
+
+    assert fetch_driver_row("SELECT 1 AS value", {}) == {"value": 1}

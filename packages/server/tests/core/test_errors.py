@@ -1,5 +1,5 @@
 import pytest
-from psycopg.errors import ForeignKeyViolation
+from psycopg.errors import AdminShutdown, ForeignKeyViolation
 from sqlalchemy import exc
 
 from waykeep.app import MAX_REQUEST_BYTES
@@ -42,7 +42,8 @@ def test_unexpected_error_reveals_nothing(request_failing_route):
 
 
 @pytest.mark.parametrize(
-    "error", [exc.OperationalError(None, None, ConnectionError()), exc.TimeoutError()]
+    "error",
+    [exc.OperationalError(None, None, ConnectionError()), exc.TimeoutError(), AdminShutdown()],
 )
 def test_database_outage_is_503(request_failing_route, error):
     assert get_status_and_code(request_failing_route(error)) == (503, "unavailable")

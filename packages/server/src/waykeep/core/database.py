@@ -2,11 +2,14 @@
 
 import enum
 from collections.abc import Callable, Mapping, Sequence
+from contextlib import closing
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, cast
 from uuid import UUID, uuid4
 
+import psycopg
 from flask_sqlalchemy import SQLAlchemy
+from psycopg.rows import dict_row
 from sqlalchemy import DateTime, Enum, MetaData, Row, Select, Text, event
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
@@ -53,6 +56,21 @@ def fetch_rows[*Columns](
     """
     with db.engines[READ_BIND_KEY].connect() as connection:
         return connection.execute(statement, parameters).all()
+
+
+def fetch_driver_row(sql: str, parameters: Mapping[str, object]) -> dict[str, Any] | None:
+    """Like `fetch_rows`, without SQLAlchemy's execution, which outweighs a primary-key lookup.
+
+    Column types convert no value, so an enum arrives as text, and errors are psycopg's.
+    """
+    with closing(db.engines[READ_BIND_KEY].raw_connection()) as pooled_connection:
+        connection = cast(psycopg.Connection, pooled_connection.driver_connection)
+        try:
+            return connection.cursor(row_factory=dict_row).execute(sql, parameters).fetchone()
+        except BaseException:
+            # It may be closed, or interrupted in the middle of the statement.
+            pooled_connection.invalidate()
+            raise
 
 
 def close_connections() -> None:

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+import psycopg
 from apiflask import APIFlask, HTTPError
 from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
@@ -96,6 +97,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ServiceError, format_service_error)
 
     @app.errorhandler(OperationalError)
+    @app.errorhandler(psycopg.OperationalError)
     @app.errorhandler(PoolTimeoutError)
     def format_database_error(error: Exception) -> ErrorResponse:
         app.logger.error("database operation failed", exc_info=error)

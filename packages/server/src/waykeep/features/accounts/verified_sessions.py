@@ -5,14 +5,18 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import psycopg
 from sqlalchemy.orm import make_transient_to_detached
 
-from waykeep.core.database import db, fetch_rows
+from waykeep.core.database import db, fetch_driver_row
 from waykeep.features.accounts.models import AuthSession, User
 
-SELECT_SESSION_USER = (
-    select(User.__table__).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
+SESSION_USER_SQL = str(
+    select(User.__table__)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"))
+    .compile(dialect=psycopg.dialect())
 )
 
 
@@ -22,16 +26,16 @@ class VerifiedSession:
 
     id: UUID
     user_id: UUID
-    user_row: Row[*tuple[Any, ...]]
+    user_row: dict[str, Any]
 
     @cached_property
     def user(self) -> User:
         """Add the row to the ORM's session without a second query. Frequent routes never do."""
-        user = User(**self.user_row._mapping)
+        user = User(**self.user_row)
         make_transient_to_detached(user)
         return db.session.merge(user, load=False)
 
 
 def verify_session(session_id: UUID) -> VerifiedSession | None:
-    rows = fetch_rows(SELECT_SESSION_USER, {"session_id": session_id})
-    return VerifiedSession(session_id, rows[0].id, rows[0]) if rows else None
+    user_row = fetch_driver_row(SESSION_USER_SQL, {"session_id": session_id})
+    return VerifiedSession(session_id, user_row["id"], user_row) if user_row else None
