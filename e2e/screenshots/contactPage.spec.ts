@@ -4,6 +4,7 @@ import {
   OSTENDE_AVENUE,
 } from '../support/contactPage';
 import { expect, pressButton, test } from '../support/fixtures';
+import { fetchDrivePath } from '../support/routes';
 import { setServerClockOffset, waitForServer } from '../support/server';
 
 test.beforeEach(() => waitForServer());
@@ -23,15 +24,11 @@ test('the page of an overdue trip', async ({ page }) => {
     driverId: drivers.items[0].id,
   });
   await api.post(`/trips/${trip.id}/start`);
-  const { data: routes } = await api.post('/routes', {
-    origin,
-    destination: OSTENDE_AVENUE,
-    mode: 'drive',
-  });
+  const path = await fetchDrivePath(api, origin, OSTENDE_AVENUE);
   const startMs = Date.now();
   await setServerClockOffset(240);
   await api.post('/location-points', {
-    points: routes.items[0].geometry.map(([lng, lat], index) => ({
+    points: path.map(([lng, lat], index) => ({
       lat,
       lng,
       at: new Date(startMs + index * 3000),

@@ -5,6 +5,7 @@ import {
 } from '../support/captureStates';
 import { OSTENDE_AVENUE } from '../support/contactPage';
 import { expect, pressButton, setOnline, test } from '../support/fixtures';
+import { fetchDrivePath } from '../support/routes';
 import {
   createAccount,
   setServerClockOffset,
@@ -18,12 +19,7 @@ const DRIVE_SECONDS = 100;
 
 /** Uploads a drive that starts now, and advances the server's clock to its end. */
 async function uploadDrive({ api }: Account): Promise<void> {
-  const { data } = await api.post('/routes', {
-    origin: ORIGIN,
-    destination: OSTENDE_AVENUE,
-    mode: 'drive',
-  });
-  const positions: number[][] = data.items[0].geometry;
+  const positions = await fetchDrivePath(api, ORIGIN, OSTENDE_AVENUE);
   const startMs = Date.now();
   await setServerClockOffset(DRIVE_SECONDS);
   await api.post('/location-points', {

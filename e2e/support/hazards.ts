@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Coordinates } from '../../packages/mobile/src/domain/geometry';
 import type { Schemas } from '../../packages/mobile/src/services/api/types';
 import { expect } from './fixtures';
+import { fetchDrivePath } from './routes';
 import { createAccount, type Account } from './server';
 
 /** Northbound on Boulevard Albert 1er, over the only demo hazard near it. */
@@ -46,13 +47,9 @@ export async function startWesternDrive(
   { api }: Account
 ): Promise<void> {
   const origin = { lat: 43.7322, lng: 7.4128 };
-  const { data } = await api.post<Schemas['RoutePage']>('/routes', {
-    origin,
-    destination: { lat: 43.7372, lng: 7.4163 },
-    mode: 'drive',
-  });
+  const path = await fetchDrivePath(api, origin, { lat: 43.7372, lng: 7.4163 });
   await moveTo(page, origin);
-  await startDriving(page, data.items[0].geometry);
+  await startDriving(page, path);
   await page.waitForFunction(
     () => window.simulator.device.accelerometer.isWatching
   );

@@ -2,9 +2,12 @@ from collections.abc import Collection, Sequence
 from pathlib import Path
 from uuid import UUID
 
+import polyline
+
 from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import (
+    POLYLINE_PRECISION,
     Maneuver,
     Route,
     RouteParameters,
@@ -57,10 +60,12 @@ class FakeRoutingService:
     def compute_route(self, graph_id: UUID, parameters: RouteParameters) -> Route:
         origin, destination = parameters.origin, parameters.destination
         travel = estimate_straight_line(origin, destination, parameters.mode)
+        lats, lngs = (origin.lat, destination.lat), (origin.lng, destination.lng)
         return Route(
             distance_meters=travel.distance_meters,
             duration_seconds=travel.duration_seconds,
-            geometry=[(origin.lng, origin.lat), (destination.lng, destination.lat)],
+            polyline=polyline.encode(list(zip(lats, lngs, strict=True)), POLYLINE_PRECISION),
+            corners=((min(lngs), min(lats)), (max(lngs), max(lats))),
             steps=[
                 build_step(Maneuver.DEPART, 0, travel, "Head towards your destination"),
                 build_step(

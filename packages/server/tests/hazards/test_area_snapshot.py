@@ -56,6 +56,27 @@ def test_hazard_just_outside_the_area_counts():
     assert not is_path_clear(build_path((0, 0), (999, 0)))
 
 
+def is_box_clear(*corners):
+    box = BoundingBox.from_points(build_path(*corners))
+    return load_area_snapshot(AREA, HazardType).is_box_clear(box)
+
+
+def test_box_away_from_a_hazard_is_clear():
+    HazardFactory(**locate((0, 600)))
+
+    assert is_box_clear((-500, -500), (500, 500))
+
+
+def test_box_within_20_meters_of_a_hazard_is_not_clear():
+    HazardFactory(**locate((0, 519)))
+
+    assert not is_box_clear((-500, -500), (500, 500))
+
+
+def test_box_that_leaves_the_area_is_not_clear():
+    assert not is_box_clear((0, 0), (1100, 100))
+
+
 def test_dense_area_has_no_snapshot(monkeypatch):
     monkeypatch.setattr(area_snapshot, "MAX_HAZARD_COUNT", 1)
     HazardFactory.create_batch(2, **locate((0, 100)))

@@ -1,5 +1,6 @@
 import re
 
+import polyline
 import pytest
 
 from tests.factories.extracts import locate
@@ -41,7 +42,7 @@ def test_steps_name_each_maneuver_and_street(request_routes):
 def test_start_index_is_the_position_of_the_maneuver(request_routes):
     (route,) = request_routes(WEST_END, UPPER_STREET)["items"]
 
-    lng, lat = route["geometry"][route["steps"][1]["startIndex"]]
+    lat, lng = polyline.decode(route["polyline"], precision=6)[route["steps"][1]["startIndex"]]
 
     assert {"lat": lat, "lng": lng} == pytest.approx(locate((500, 0)), abs=1e-5)
 

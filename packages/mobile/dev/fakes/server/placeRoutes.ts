@@ -1,9 +1,11 @@
+import { encode } from '@googlemaps/polyline-codec';
 import {
   createRuler,
   toCoordinates,
   toPosition,
   type Coordinates,
 } from '../../../src/domain/geometry';
+import { POLYLINE_PRECISION } from '../../../src/domain/polyline';
 import type {
   LocationDescription,
   Place,
@@ -13,6 +15,7 @@ import type {
   Route,
   RouteStep,
 } from '../../../src/services/api/routes';
+import type { Schemas } from '../../../src/services/api/types';
 import { toPage, type FakeRouter } from './FakeRouter';
 
 export const ROUTE_START: Coordinates = { lat: 43.73, lng: 7.42 };
@@ -22,8 +25,10 @@ export function getOffsetPoint(
   northMeters: number
 ): Coordinates {
   const ruler = createRuler(ROUTE_START.lat);
+  const point = ruler.offset(toPosition(ROUTE_START), eastMeters, northMeters);
+  // Rounded, so that a route's points survive their encoding.
   return toCoordinates(
-    ruler.offset(toPosition(ROUTE_START), eastMeters, northMeters)
+    point.map(degrees => Number(degrees.toFixed(POLYLINE_PRECISION)))
   );
 }
 
@@ -88,6 +93,11 @@ export function buildRoute(overrides: Partial<Route> = {}): Route {
   };
 }
 
+function encodeRoute({ geometry, ...route }: Route): Schemas['RouteResponse'] {
+  const polyline = encode(geometry.map(toCoordinates), POLYLINE_PRECISION);
+  return { ...route, polyline };
+}
+
 function buildPlace(overrides: Partial<Place> = {}): Place {
   return {
     id: 1,
@@ -125,7 +135,9 @@ export function addPlaceRoutes(router: FakeRouter) {
 
   router.addRoute('GET', '/places', () => toPage(records.places));
   router.addRoute('GET', '/places/reverse', () => records.description);
-  router.addRoute('POST', '/routes', () => toPage(records.routes));
+  router.addRoute('POST', '/routes', () =>
+    toPage(records.routes.map(encodeRoute))
+  );
   router.addRoute('GET', '/amenities', ({ query }) =>
     toPage(
       records.amenities.filter(({ category }) => category === query.category)

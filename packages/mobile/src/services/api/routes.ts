@@ -1,8 +1,11 @@
-import type { Coordinates } from '../../domain/geometry';
+import type { Coordinates, Position } from '../../domain/geometry';
+import { decodePolyline } from '../../domain/polyline';
 import type { HttpClient } from './httpClient';
 import type { Schemas } from './types';
 
-export type Route = Schemas['RouteResponse'];
+export type Route = Omit<Schemas['RouteResponse'], 'polyline'> & {
+  geometry: Position[];
+};
 export type RouteStep = Schemas['RouteStep'];
 export type RouteKind = Schemas['RouteKind'];
 export type Maneuver = Schemas['Maneuver'];
@@ -15,7 +18,11 @@ export async function fetchRoutes(
   http: HttpClient,
   request: Schemas['RouteRequest']
 ): Promise<Route[]> {
-  return (await http.post('/routes', request)).data.items;
+  const { data } = await http.post<Schemas['RoutePage']>('/routes', request);
+  return data.items.map(({ polyline, ...route }) => ({
+    ...route,
+    geometry: decodePolyline(polyline),
+  }));
 }
 
 /** Returns amenities in ascending distance along the roads. */

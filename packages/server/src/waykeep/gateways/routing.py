@@ -3,14 +3,19 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID
+
+from valhalla.midgard.utils import decode_polyline
 
 from waykeep.core.geometry import Coordinates, LngLat
 
 # A route starts and ends on the nearest road, if that is within this distance.
 MAX_SNAP_DISTANCE_METERS = 1000
+# Decimal places of the coordinates in an encoded polyline.
+POLYLINE_PRECISION = 6
 
 
 class TripMode(StrEnum):
@@ -42,9 +47,10 @@ class Maneuver(StrEnum):
     ARRIVE = "arrive"
 
 
-@dataclass(frozen=True)
+# Not frozen, which would triple the time to build the steps of a route.
+@dataclass(slots=True)
 class RouteStep:
-    """A maneuver at `geometry[start_index]`, and the travel from there to the next maneuver."""
+    """A maneuver at point `start_index` of the polyline, and the travel to the next maneuver."""
 
     maneuver: Maneuver
     start_index: int
@@ -61,8 +67,15 @@ class RouteStep:
 class Route:
     distance_meters: float
     duration_seconds: float
-    geometry: list[LngLat]
+    polyline: str
+    # The south-west and north-east corners of the polyline's bounding box, to about 0.1 m.
+    corners: tuple[LngLat, LngLat]
     steps: list[RouteStep]
+
+    @cached_property
+    def geometry(self) -> list[LngLat]:
+        positions: list[LngLat] = decode_polyline(self.polyline, POLYLINE_PRECISION)
+        return positions
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from uuid import UUID
 from valhalla import ValhallaError
 from valhalla.midgard.utils import decode_polyline
 
+from waykeep.core.concurrency import run_on_native_thread
 from waykeep.core.config import Settings
 from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import (
@@ -99,6 +100,7 @@ class ValhallaRoutingService:
         for directory in set(self.graphs_directory.glob("*/")).difference(retained_directories):
             shutil.rmtree(directory)
 
+    @run_on_native_thread
     def compute_route(self, graph_id: UUID, parameters: RouteParameters) -> Route:
         request = build_route_request(parameters)
         factors = self.compute_cost_factors(graph_id, parameters) if parameters.penalties else []
@@ -139,6 +141,7 @@ class ValhallaRoutingService:
             except UnmatchedShapeError:
                 self.record_unmatched_shapes(graph_id, request, half)
 
+    @run_on_native_thread
     def estimate_travel(
         self,
         graph_id: UUID,

@@ -1,10 +1,9 @@
-"""Valhalla calls on native threads, so that they never block gevent's event loop."""
+"""Valhalla's actors, each of which serves one thread at a time."""
 
 from pathlib import Path
-from typing import Any, Literal, cast
+from typing import Any, Literal
 from weakref import finalize
 
-from gevent import get_hub
 from pydantic_core import from_json, to_json
 from valhalla import Actor, ValhallaError
 
@@ -15,26 +14,19 @@ Action = Literal["route", "matrix", "locate"]
 
 
 class ActorSlot:
-    """Holds the actor of the graph that it last served. One thread uses it at a time."""
+    """Holds the actor of the graph that it last served."""
 
     actor: Actor | None = None
     graph_directory: Path | None = None
 
-    def run_action(self, graph_directory: Path, action: Action, request: str) -> str | Exception:
-        # The error is returned because gevent logs every exception that leaves a pool thread.
+    def load_graph(self, graph_directory: Path) -> None:
         try:
-            if graph_directory != self.graph_directory:
-                self.actor = load_actor(graph_directory)
-                self.graph_directory = graph_directory
-            response: str = getattr(self.actor, action)(request)
-        except ValhallaError as error:
-            # The traceback would keep the actor alive.
-            return cast(Exception, error.with_traceback(None))
-        except FileNotFoundError:
-            return MissingGraphError(
+            self.actor = load_actor(graph_directory)
+        except FileNotFoundError as error:
+            raise MissingGraphError(
                 f"graph_id={graph_directory.name} is missing; run `flask regions build-graph`"
-            )
-        return response
+            ) from error
+        self.graph_directory = graph_directory
 
 
 def unload_actors(slots: list[ActorSlot]) -> None:
@@ -52,17 +44,18 @@ class ActorPool:
         finalize(self, unload_actors, self.idle_slots)
 
     def run_action(self, graph_directory: Path, action: Action, request: dict[str, Any]) -> Any:
-        """Return Valhalla's parsed response. Only the calling greenlet waits for it."""
+        """Return Valhalla's parsed response. It blocks the calling thread."""
         try:
             slot = self.idle_slots.pop()
         except IndexError:
             slot = ActorSlot()
         try:
-            response = get_hub().threadpool.apply(
-                slot.run_action, (graph_directory, action, to_json(request).decode())
-            )
+            if slot.graph_directory != graph_directory:
+                slot.load_graph(graph_directory)
+            response = getattr(slot.actor, action)(to_json(request).decode())
+        except ValhallaError as error:
+            # The traceback would keep the actor alive.
+            raise error.with_traceback(None) from None
         finally:
             self.idle_slots.append(slot)
-        if isinstance(response, Exception):
-            raise response
-        return from_json(response)
+        return from_json(response, cache_strings="keys")

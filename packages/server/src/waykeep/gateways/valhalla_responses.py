@@ -3,8 +3,6 @@
 from dataclasses import replace
 from typing import Any
 
-from valhalla.midgard.utils import decode_polyline
-
 from waykeep.core.geometry import Coordinates
 from waykeep.gateways.routing import Maneuver, Route, RouteStep, TravelEstimate, TripMode
 
@@ -48,10 +46,15 @@ def parse_route(response: dict[str, Any], mode: TripMode) -> Route:
             step = merge_roundabout_steps(steps.pop(), step)
         steps.append(step)
         previous_type = maneuver["type"]
+    summary = leg["summary"]
     return Route(
-        distance_meters=convert_to_meters(leg["summary"]["length"]),
-        duration_seconds=adjust_duration(leg["summary"]["time"], mode),
-        geometry=decode_polyline(leg["shape"]),
+        distance_meters=convert_to_meters(summary["length"]),
+        duration_seconds=adjust_duration(summary["time"], mode),
+        polyline=leg["shape"],
+        corners=(
+            (summary["min_lon"], summary["min_lat"]),
+            (summary["max_lon"], summary["max_lat"]),
+        ),
         steps=steps,
     )
 

@@ -16,7 +16,7 @@ SESSION_USER_SQL = str(
     select(User.__table__)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"))
-    .compile(dialect=psycopg.dialect())
+    .compile(dialect=psycopg.dialect())  # type: ignore[no-untyped-call]
 )
 
 

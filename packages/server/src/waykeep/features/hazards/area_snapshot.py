@@ -32,13 +32,17 @@ class AreaSnapshot:
     # One around each hazard's corridor and each hotspot's circle.
     hazard_boxes: list[BoundingBox]
 
+    def is_box_clear(self, box: BoundingBox) -> bool:
+        """True proves that every path in `box` is clear."""
+        return self.area.encloses(box) and not any(map(box.overlaps, self.hazard_boxes))
+
     def is_path_clear(self, path: Sequence[LngLat]) -> bool:
         """True proves that `list_hazards_along_path` would find nothing. False proves nothing."""
         path_box = BoundingBox.from_points(path)
         if not self.area.encloses(path_box):
             return False
         nearby_boxes = list(filter(path_box.overlaps, self.hazard_boxes))
-        section_boxes = map(BoundingBox.from_points, split_path(path) if nearby_boxes else [])
+        section_boxes = map(BoundingBox.from_points, split_path(path))
         return not any(section.overlaps(box) for section in section_boxes for box in nearby_boxes)
 
 

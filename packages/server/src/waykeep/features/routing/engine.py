@@ -1,8 +1,6 @@
 """Calls to the routing engine, with its failures as service errors."""
 
-import time
 from collections.abc import Iterator
-from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import BoundedSemaphore
 from uuid import UUID
@@ -25,10 +23,8 @@ BOUNDS_MARGIN_DEGREES = 0.05
 # Per process. The others wait, which leaves the event loop and the processors free for alerts.
 MAX_CONCURRENT_REQUEST_COUNT = 2
 CAPACITY_TIMEOUT_SECONDS = 8
-ENGINE_START_SECONDS = 0.0005
 
 capacity = BoundedSemaphore(MAX_CONCURRENT_REQUEST_COUNT)
-executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUEST_COUNT)
 
 
 @contextmanager
@@ -71,11 +67,6 @@ def use_routing_engine() -> Iterator[RoutingService]:
         raise UnavailableError("routing_unavailable", str(error)) from error
 
 
-def start_route(
-    engine: RoutingService, graph_id: UUID, parameters: RouteParameters
-) -> Future[Route]:
-    """Compute a route while the caller does other work."""
-    future = executor.submit(engine.compute_route, graph_id, parameters)
-    # The engine's thread needs the interpreter lock to start, and then releases it.
-    time.sleep(ENGINE_START_SECONDS)
-    return future
+def compute_route(graph_id: UUID, parameters: RouteParameters) -> Route:
+    with use_routing_engine() as engine:
+        return engine.compute_route(graph_id, parameters)

@@ -4,13 +4,14 @@ from dataclasses import dataclass, replace
 from typing import Literal
 from uuid import UUID
 
+from waykeep.core.concurrency import run_concurrently
 from waykeep.core.distance import calculate_distance_meters
 from waykeep.core.geometry import Coordinates
-from waykeep.features.hazards.area_snapshot import load_area_snapshot
+from waykeep.features.hazards.area_snapshot import AreaSnapshot, load_area_snapshot
 from waykeep.features.hazards.areas import BoundingBox
 from waykeep.features.hazards.models import HazardType
 from waykeep.features.hazards.search import list_hazards_along_path
-from waykeep.features.routing.engine import start_route, use_routing_engine
+from waykeep.features.routing.engine import compute_route
 from waykeep.gateways.routing import AreaPenalty, Route, RouteParameters, TripMode
 
 MAX_EXTRA_DURATION_RATIO = 0.25
@@ -56,21 +57,28 @@ def estimate_route_area(parameters: RouteParameters) -> BoundingBox:
     return box.expand(max(margin_meters, MIN_AREA_MARGIN_METERS))
 
 
+def load_route_snapshot(parameters: RouteParameters) -> AreaSnapshot | None:
+    return load_area_snapshot(estimate_route_area(parameters), list_relevant_types(parameters.mode))
+
+
+def is_route_clear(route: Route, snapshot: AreaSnapshot) -> bool:
+    """Test the bounding box first, which needs no decoding of the polyline."""
+    box = BoundingBox.from_points(route.corners)
+    return snapshot.is_box_clear(box) or snapshot.is_path_clear(route.geometry)
+
+
 def compute_fastest_route(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
     """Load the area's hazards while the engine works, so that a clear route waits for no query."""
-    with use_routing_engine() as engine:
-        future = start_route(engine, graph_id, parameters)
-        types = list_relevant_types(parameters.mode)
-        snapshot = load_area_snapshot(estimate_route_area(parameters), types)
-        route = future.result()
-    if snapshot and snapshot.is_path_clear(route.geometry):
+    route, snapshot = run_concurrently(
+        lambda: compute_route(graph_id, parameters), lambda: load_route_snapshot(parameters)
+    )
+    if snapshot and is_route_clear(route, snapshot):
         return AssessedRoute(route, hazards=set())
     return assess_route(route, parameters.mode)
 
 
 def compute_detour(graph_id: UUID, parameters: RouteParameters) -> AssessedRoute:
-    with use_routing_engine() as engine:
-        return assess_route(engine.compute_route(graph_id, parameters), parameters.mode)
+    return assess_route(compute_route(graph_id, parameters), parameters.mode)
 
 
 def assess_route(route: Route, mode: TripMode) -> AssessedRoute:

@@ -2,7 +2,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from waykeep.core.geometry import Coordinates, LngLat
+from waykeep.core.geometry import Coordinates
 from waykeep.core.pagination import Page
 from waykeep.core.schemas import ApiSchema
 from waykeep.features.places.models import AmenityCategory
@@ -31,14 +31,14 @@ class RouteHazardCounts(ApiSchema):
 
 
 class RouteResponse(ApiSchema):
-    """`geometry` holds [lng, lat] pairs. `avoidedHazards` counts those of the fastest route."""
+    """`polyline` is encoded with precision 6. `avoidedHazards` are those of the fastest route."""
 
     kind: RouteKind
     distance_meters: float
     duration_seconds: float
     # The street that the route follows for the longest distance.
     main_street_name: str | None
-    geometry: list[LngLat]
+    polyline: str
     steps: list[RouteStep]
     passed_hazards: RouteHazardCounts
     avoided_hazards: RouteHazardCounts

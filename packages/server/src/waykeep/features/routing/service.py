@@ -46,7 +46,7 @@ def build_route_response(
         distance_meters=route.distance_meters,
         duration_seconds=route.duration_seconds,
         main_street_name=find_main_street_name(route),
-        geometry=route.geometry,
+        polyline=route.polyline,
         steps=route.steps,
         passed_hazards=count_hazards(assessed.hazards),
         avoided_hazards=count_hazards(avoided_hazards),
