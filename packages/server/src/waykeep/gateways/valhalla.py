@@ -162,7 +162,10 @@ class ValhallaRoutingService:
         for penalties in batched(parameters.penalties, LOCATE_BATCH_SIZE):
             request = {
                 "locations": [
-                    format_location(penalty.center, radius=round(penalty.radius_meters))
+                    # The default would search outward from every edge, to test its connectivity.
+                    format_location(
+                        penalty.center, radius=round(penalty.radius_meters), minimum_reachability=0
+                    )
                     for penalty in penalties
                 ],
                 "costing": COSTINGS_BY_MODE[parameters.mode],

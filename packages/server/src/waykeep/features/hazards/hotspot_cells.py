@@ -3,7 +3,7 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import NamedTuple
 from uuid import UUID
 
@@ -22,8 +22,10 @@ RADIUS_MARGIN_METERS = 20
 
 
 class Crash(NamedTuple):
-    reported_at: datetime
-    report_id: UUID
+    """Has only primitive fields, because merging hashes and compares each crash many times."""
+
+    reported_at_seconds: float
+    report_id: str
     lat: float
     lng: float
 
@@ -73,7 +75,7 @@ def merge_cells(crashes_by_cell_id: Mapping[int, set[Crash]]) -> list[HotspotRes
         for crash in cell_crashes:
             for overlapping_cell_id in cell_ids_by_crash[crash]:
                 merged_crashes |= unmerged_cells.pop(overlapping_cell_id, set())
-        hotspots.append(build_hotspot(min(cell_crashes).report_id, cell_id, merged_crashes))
+        hotspots.append(build_hotspot(UUID(min(cell_crashes).report_id), cell_id, merged_crashes))
     return hotspots
 
 
@@ -87,7 +89,7 @@ def build_hotspot(hotspot_id: UUID, cell_id: int, crashes: set[Crash]) -> Hotspo
         lng=center.lng,
         radius_meters=max(math.ceil(extent_meters) + RADIUS_MARGIN_METERS, MIN_RADIUS_METERS),
         crash_count_90d=len(crashes),
-        last_crash_at=max(crashes).reported_at,
+        last_crash_at=datetime.fromtimestamp(max(crashes).reported_at_seconds, UTC),
     )
 
 

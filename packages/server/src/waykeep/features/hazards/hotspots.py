@@ -17,6 +17,7 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     cast,
+    extract,
     func,
     select,
 )
@@ -119,7 +120,7 @@ def select_cells(area_condition: ColumnElement[bool]) -> Select[str]:
     crashes = (
         select(
             func.unnest(HazardReport.hotspot_cell_ids).label("cell_id"),
-            HazardReport.created_at,
+            extract("epoch", HazardReport.created_at).label("reported_at_seconds"),
             HazardReport.id,
             HazardReport.lat,
             HazardReport.lng,
