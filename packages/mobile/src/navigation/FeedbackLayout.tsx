@@ -6,11 +6,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogCard } from '../components/feedback/DialogCard';
 import { ToastBanner } from '../components/feedback/ToastBanner';
+import { SafetyChromeContext } from '../context/SafetyChromeContext';
 import { useServices } from '../context/ServicesContext';
+import { isEmergency } from '../domain/panic';
+import { useSession } from '../hooks/useSession';
+import { usePanicTrigger } from '../screens/panic/usePanicTrigger';
+import type { OpenDialog } from '../stores/feedback';
 import { spacing } from '../theme/metrics';
 
 // Keeps the SOS pill and the map buttons uncovered.
 const TOAST_RIGHT_INSET = 88;
+
+/** A dialog covers the screen's SOS, so it has its own, unless one is in progress. */
+function DialogWithSos(dialog: OpenDialog) {
+  const { panic } = useServices();
+  const phase = useStore(panic.store, state => state.phase);
+  const panicTrigger = usePanicTrigger();
+  const hasSos = useSession().status === 'signedIn' && !isEmergency(phase);
+  return (
+    <SafetyChromeContext
+      value={hasSos ? { ...panicTrigger, banners: [] } : null}
+    >
+      <DialogCard {...dialog} />
+    </SafetyChromeContext>
+  );
+}
 
 export function FeedbackLayout({ children }: PropsWithChildren) {
   const { feedback } = useServices();
@@ -32,7 +52,7 @@ export function FeedbackLayout({ children }: PropsWithChildren) {
       >
         {children}
       </View>
-      {dialog && <DialogCard {...dialog} />}
+      {dialog && <DialogWithSos {...dialog} />}
       <View style={[styles.toasts, { top: insets.top + spacing.s }]}>
         {toasts.map(toast => (
           <ToastBanner

@@ -13,6 +13,7 @@ export const spacing = {
 export const radii = { s: 8, m: 12, l: 16, sheet: 22, round: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 52;
 
 export const NARROW_PHONE_WIDTH = 360;
 

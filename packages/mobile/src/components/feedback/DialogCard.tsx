@@ -1,12 +1,14 @@
-// A question at the bottom of a dimmed screen. Its buttons never scroll out of view.
+// A question at the bottom of a dimmed screen. Its buttons never scroll out of
+// view, and SOS stays within reach.
 
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
 import type { OpenDialog } from '../../stores/feedback';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { HEADER_HEIGHT, radii, spacing } from '../../theme/metrics';
 import { Button } from '../controls/Button';
+import { SosButton } from '../controls/SosButton';
 import { Column } from '../layout/Column';
 import { Divider } from '../layout/Divider';
 import { useBackButton } from '../layout/useBackButton';
@@ -37,7 +39,7 @@ export function DialogCard({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={handleCancel}
-      style={[styles.container, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}
+      style={[styles.container, { paddingTop: insets.top }]}
     >
       <Animated.View entering={SCRIM_ENTRANCE} style={StyleSheet.absoluteFill}>
         <Pressable
@@ -47,6 +49,9 @@ export function DialogCard({
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         />
       </Animated.View>
+      <View style={styles.header}>
+        <SosButton variant="pill" />
+      </View>
       <Animated.View
         entering={CARD_ENTRANCE}
         style={[
@@ -95,7 +100,14 @@ export function DialogCard({
 }
 
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+  container: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
+  // Puts SOS exactly over that of a screen's header.
+  header: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    height: HEADER_HEIGHT,
+    marginRight: spacing.gutter,
+  },
   card: {
     flexShrink: 1,
     overflow: 'hidden',

@@ -9,7 +9,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/PaletteContext';
 import { SafetyChromeContext } from '../../context/SafetyChromeContext';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { SosButton } from '../controls/SosButton';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.m,
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: spacing.gutter,
   },
   back: {
