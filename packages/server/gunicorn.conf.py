@@ -1,6 +1,7 @@
 """Gunicorn settings, which it reads from the working directory."""
 
 import gc
+import sys
 
 from gunicorn.config import Config
 from gunicorn.glogging import Logger
@@ -16,8 +17,11 @@ class JsonLogger(Logger):
 
 
 def post_worker_init(_worker: object) -> None:
-    """A full garbage collection would scan the loaded app, and pause every request meanwhile."""
+    # A full garbage collection would scan the loaded app, and pause every request meanwhile.
     gc.freeze()
+    # While a routing thread runs Python, the event loop waits this long after each of its I/O
+    # calls. The default is 5 ms.
+    sys.setswitchinterval(0.0005)
 
 
 # Leave `accesslog` unset: it would write link tokens and coordinates. The app logs requests.
