@@ -1,4 +1,5 @@
 import threading
+from contextlib import suppress
 
 import pytest
 from flask import current_app
@@ -10,9 +11,24 @@ def raise_lookup_error():
     raise LookupError("key=a is missing")
 
 
-def test_error_on_a_native_thread_reaches_the_caller_without_being_printed(capfd):
+def fail_on_native_thread():
+    run_on_native_thread(raise_lookup_error)()
+
+
+def fail_in_task():
+    run_concurrently(lambda: None, raise_lookup_error)
+
+
+@pytest.mark.parametrize("failing_call", [fail_on_native_thread, fail_in_task])
+def test_error_reaches_the_caller(failing_call):
     with pytest.raises(LookupError, match="key=a"):
-        run_on_native_thread(raise_lookup_error)()
+        failing_call()
+
+
+@pytest.mark.parametrize("failing_call", [fail_on_native_thread, fail_in_task])
+def test_error_is_not_printed(failing_call, capfd):
+    with suppress(LookupError):
+        failing_call()
 
     assert capfd.readouterr().err == ""
 
@@ -26,13 +42,6 @@ def test_task_runs_while_the_native_thread_is_blocked():
 
 def test_task_has_the_app_context(app):
     assert run_concurrently(lambda: None, lambda: current_app.name) == (None, app.name)
-
-
-def test_error_of_the_task_reaches_the_caller_without_being_printed(capfd):
-    with pytest.raises(LookupError, match="key=a"):
-        run_concurrently(lambda: None, raise_lookup_error)
-
-    assert capfd.readouterr().err == ""
 
 
 def test_task_does_not_outlive_a_failed_thread_call():
